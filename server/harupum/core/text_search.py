@@ -1,0 +1,100 @@
+"""Substring search that ignores spacing, letter case and character width.
+
+`pg_trgm` cannot index two-syllable Korean words, so a searchable table has a generated
+`search_text` column and a GIN index on its unigrams and bigrams. The `text_search` migration
+defines the SQL functions `normalize_search_text` and `extract_search_grams`.
+"""
+
+from typing import Any, TypeVarTuple
+
+from sqlalchemy import (
+    ColumnElement,
+    Computed,
+    Index,
+    Select,
+    SQLColumnExpression,
+    Text,
+    and_,
+    any_,
+    func,
+    select,
+    text,
+)
+from sqlalchemy.orm import InstrumentedAttribute, MappedColumn, mapped_column
+
+MAX_KEYWORD_LENGTH = 50
+PROBE_ROW_COUNT = 2_000
+
+Columns = TypeVarTuple("Columns")
+
+
+def create_search_column(*source_column_names: str) -> MappedColumn[str]:
+    """Declare the generated `search_text` column of a model."""
+    return mapped_column(Text, build_search_expression(*source_column_names), deferred=True)
+
+
+def build_search_expression(*source_column_names: str) -> Computed:
+    """Join the normalized columns with a space, so that no word matches across two of them."""
+    parts = [f"normalize_search_text({name})" for name in source_column_names]
+    return Computed(" || ' ' || ".join(parts), persisted=True)
+
+
+def create_search_index(table_name: str) -> Index:
+    """Declare the GIN index on the `search_text` column of `table_name`."""
+    return Index(
+        f"ix_{table_name}_search_text",
+        text("extract_search_grams(search_text)"),
+        postgresql_using="gin",
+    )
+
+
+def match_keyword(search_text: SQLColumnExpression[str], keyword: str) -> ColumnElement[bool]:
+    """Build an indexable condition: `search_text` contains every word of `keyword`.
+
+    `keyword` must not be blank. Use `filter_by_keyword` for an ordered, limited statement.
+    """
+    gram_conditions = [
+        func.extract_search_grams(search_text).bool_op("@>")(func.extract_search_grams(word))
+        for word in _normalize_words(keyword)
+    ]
+    return and_(_contains_words(search_text, keyword), *gram_conditions)
+
+
+def filter_by_keyword(
+    statement: Select[*Columns],
+    keyword: str,
+    *,
+    primary_key: InstrumentedAttribute[Any],
+    search_text: InstrumentedAttribute[str],
+    row_count: int,
+) -> Select[*Columns]:
+    """Restrict `statement` so that its first `row_count` rows are its first matches of `keyword`.
+
+    `statement` must already have its filters, its cursor condition and its order.
+
+    The GIN index is unordered, so it is slow for a frequent keyword, and an ordered scan is slow
+    for a rare one. The planner cannot estimate which applies. The query therefore probes the first
+    `PROBE_ROW_COUNT` rows in order, and reads the GIN index only if they hold too few matches.
+    """
+    probe = statement.with_only_columns(primary_key, search_text).limit(PROBE_ROW_COUNT).subquery()
+    probe_matches = (
+        select(probe.c[0]).where(_contains_words(probe.c[1], keyword)).limit(row_count).subquery()
+    )
+    probe_keys = select(func.array_agg(probe_matches.c[0])).having(func.count() == row_count)
+    indexed_keys = (
+        statement.with_only_columns(func.array_agg(primary_key))
+        .where(match_keyword(search_text, keyword))
+        .order_by(None)
+        .limit(None)
+        .correlate(None)
+    )
+    matching_keys = func.coalesce(probe_keys.scalar_subquery(), indexed_keys.scalar_subquery())
+    return statement.where(primary_key == any_(matching_keys))
+
+
+def _normalize_words(keyword: str) -> list[ColumnElement[str]]:
+    return [func.normalize_search_text(word) for word in keyword.split()]
+
+
+def _contains_words(search_text: SQLColumnExpression[str], keyword: str) -> ColumnElement[bool]:
+    return and_(*(func.strpos(search_text, word) > 0 for word in _normalize_words(keyword)))
