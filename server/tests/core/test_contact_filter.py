@@ -30,3 +30,11 @@ def test_blocks_mobile_number_in_any_surrounding_text(prefix, suffix):
 
 def test_passes_empty_text():
     assert not contains_contact_details("")
+
+
+def test_reaches_98_percent_accuracy_on_holdout_sentences():
+    cases = [case.values for case in load_cases("contact_filter_holdout_cases.csv")]
+
+    correct_count = sum(contains_contact_details(text) is expected for text, expected in cases)
+
+    assert correct_count / len(cases) >= 0.98
