@@ -1,0 +1,1 @@
+"""Korean provinces and cities: codes, names, centre points and name resolution."""
