@@ -1,0 +1,3 @@
+import type { essentials as english } from '../en/essentials';
+
+export const essentials: typeof english = {};

@@ -1,0 +1,3 @@
+import type { laborRights as english } from '../en/labor-rights';
+
+export const laborRights: typeof english = {};

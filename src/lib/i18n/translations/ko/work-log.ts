@@ -1,0 +1,3 @@
+import type { workLog as english } from '../en/work-log';
+
+export const workLog: typeof english = {};

@@ -1,0 +1,4 @@
+export type * from './notifications';
+export { PlatformContext, usePlatform } from './PlatformContext';
+export type * from './realtime';
+export type * from './services';
