@@ -14,9 +14,11 @@ export const colors = {
   error: '#C62828',
 
   border: '#E0E0E0',
+  fieldBorder: '#C9CED4',
   /** Outline of unchecked controls: 3:1 on `surface`. */
   borderStrong: '#8A949F',
   star: '#C77700',
+  starFill: '#FFB300',
 
   inverseSurface: '#212121',
   onInverse: '#FFFFFF',

@@ -1,0 +1,51 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
+
+import { colors, iconSizes, radii, sizes, type ColorName } from '@/theme';
+
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  /** The accessibility label. */
+  label: string;
+  onPress: () => void;
+  variant?: 'plain' | 'outline' | 'filled';
+  color?: ColorName;
+  disabled?: boolean;
+  testID?: string;
+}
+
+export function IconButton({
+  icon: Icon,
+  label,
+  onPress,
+  variant = 'plain',
+  color = variant === 'filled' ? 'onPrimary' : 'text',
+  disabled,
+  testID,
+}: IconButtonProps) {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.button, variant !== 'plain' && styles[variant]]}
+      testID={testID}
+    >
+      <Icon size={iconSizes.lg} color={colors[color]} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
+  outline: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  filled: { width: sizes.field, height: sizes.field, backgroundColor: colors.primary },
+});

@@ -1,0 +1,146 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { colors, iconSizes, radii, shadows, sizes, spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  destructive?: boolean;
+}
+
+interface RowProps extends RowContentProps {
+  /** `plain` has no card of its own, for rows inside a card or sheet. */
+  variant?: 'card' | 'plain';
+  disabled?: boolean;
+  testID?: string;
+}
+
+interface ListRowProps extends RowProps {
+  value?: string;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+}
+
+interface SwitchRowProps extends RowProps {
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+}
+
+export function ListRow({
+  value,
+  trailing,
+  onPress,
+  variant = 'card',
+  disabled,
+  accessibilityLabel,
+  testID,
+  ...contentProps
+}: ListRowProps) {
+  const rowStyle = [styles.row, styles[variant]];
+  const content = (
+    <>
+      <RowContent {...contentProps} />
+      {value ? (
+        <AppText variant="bodySmall" color="textSecondary" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {trailing ? <View>{trailing}</View> : null}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View style={rowStyle} testID={testID}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={rowStyle}
+      testID={testID}
+    >
+      {content}
+      <ChevronRight size={iconSizes.md} color={colors.borderStrong} />
+    </Touchable>
+  );
+}
+
+/** The whole row is the switch's touch target and its only accessibility element. */
+export function SwitchRow({
+  value,
+  onValueChange,
+  variant = 'card',
+  disabled,
+  testID,
+  ...contentProps
+}: SwitchRowProps) {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={contentProps.title}
+      accessibilityHint={contentProps.subtitle}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onValueChange(!value)}
+      style={[styles.row, styles[variant]]}
+      testID={testID}
+    >
+      <RowContent {...contentProps} />
+      <View aria-hidden style={styles.switch}>
+        <Switch
+          value={value}
+          trackColor={{ false: colors.borderStrong, true: colors.primary }}
+          thumbColor={colors.surface}
+          ios_backgroundColor={colors.borderStrong}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
+function RowContent({ title, subtitle, icon: Icon, destructive }: RowContentProps) {
+  return (
+    <>
+      {Icon && <Icon size={iconSizes.lg} color={destructive ? colors.error : colors.primary} />}
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong" color={destructive ? 'error' : 'text'}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="bodySmall" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: {
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    ...shadows.card,
+  },
+  plain: { minHeight: sizes.field, paddingVertical: spacing.xs },
+  texts: { flex: 1 },
+  value: { maxWidth: '45%' },
+  switch: { pointerEvents: 'none' },
+});

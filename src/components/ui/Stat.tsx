@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+
+import type { ColorName } from '@/theme';
+
+import { AppText } from './AppText';
+
+interface StatProps {
+  label: string;
+  value: string;
+  color?: ColorName;
+  testID?: string;
+}
+
+export function Stat({ label, value, color, testID }: StatProps) {
+  return (
+    <View accessible testID={testID}>
+      <AppText variant="caption" color="textSecondary">
+        {label}
+      </AppText>
+      <AppText variant="heading" weight="bold" color={color}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
