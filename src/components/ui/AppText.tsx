@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import {
@@ -25,7 +26,7 @@ export function AppText({
   align,
   style,
   ...textProps
-}: AppTextProps) {
+}: AppTextProps): ReactNode {
   return (
     <Text
       maxFontSizeMultiplier={maxFontScale}

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors, fontFamily, maxFontScale, sizes, spacing, textVariants } from '@/theme';
@@ -8,7 +8,7 @@ export interface AppTextInputProps extends TextInputProps {
 }
 
 /** The borderless input inside `TextField` and `SearchField`. */
-export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
+export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactNode {
   return (
     <TextInput
       maxFontSizeMultiplier={maxFontScale}

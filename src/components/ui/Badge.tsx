@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { hues, iconSizes, radii, spacing, tones, type Hue, type Tone } from '@/theme';
@@ -15,7 +16,7 @@ interface BadgeProps {
   testID?: string;
 }
 
-export function Badge({ label, tone = 'neutral', hue, icon: Icon, testID }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', hue, icon: Icon, testID }: BadgeProps): ReactNode {
   const { fill, text } = hue ? hues[hue] : tones[tone];
 
   return (

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, iconSizes, radii, sizes, spacing } from '@/theme';
@@ -45,7 +46,7 @@ export function Button({
   accessibilityLabel = label,
   style,
   testID,
-}: ButtonProps) {
+}: ButtonProps): ReactNode {
   // Transparent content keeps the button's width while the spinner covers it.
   const contentColor = loading ? 'transparent' : LABEL_COLORS[variant];
 

@@ -25,7 +25,7 @@ export function Card({
   accessibilityLabel,
   style,
   ...viewProps
-}: CardProps) {
+}: CardProps): ReactNode {
   const cardStyle = [styles.card, styles[variant], { padding: PADDINGS[padding] }, style];
 
   if (onPress) {

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, iconSizes, radii, sizes, spacing } from '@/theme';
@@ -16,7 +17,14 @@ interface CheckboxProps {
   testID?: string;
 }
 
-export function Checkbox({ label, checked, onChange, error, disabled, testID }: CheckboxProps) {
+export function Checkbox({
+  label,
+  checked,
+  onChange,
+  error,
+  disabled,
+  testID,
+}: CheckboxProps): ReactNode {
   return (
     <Field error={error}>
       <Touchable

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, iconSizes, radii, sizes, spacing } from '@/theme';
@@ -26,7 +27,7 @@ export function Chip({
   accessibilityLabel = label,
   disabled,
   testID,
-}: ChipProps) {
+}: ChipProps): ReactNode {
   const contentColor = selected ? 'onPrimary' : 'text';
   const selectionState =
     role === 'button' ? { 'aria-selected': selected } : { 'aria-checked': selected };

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing } from '@/theme';
@@ -31,7 +32,7 @@ export function ChipGroup<Value>({
   value,
   onChange,
   ...layoutProps
-}: ChipGroupProps<Value>) {
+}: ChipGroupProps<Value>): ReactNode {
   return (
     <ChipLayout role="radiogroup" {...layoutProps}>
       {options.map((option) => (
@@ -52,7 +53,7 @@ export function MultiChipGroup<Value>({
   values,
   onChange,
   ...layoutProps
-}: MultiChipGroupProps<Value>) {
+}: MultiChipGroupProps<Value>): ReactNode {
   function toggleValue(toggledValue: Value) {
     onChange(
       values.includes(toggledValue)
@@ -77,7 +78,7 @@ export function MultiChipGroup<Value>({
   );
 }
 
-function ChipLayout({ label, scrollable, ...viewProps }: ChipLayoutProps & ViewProps) {
+function ChipLayout({ label, scrollable, ...viewProps }: ChipLayoutProps & ViewProps): ReactNode {
   if (!scrollable) return <View aria-label={label} style={styles.wrappingRow} {...viewProps} />;
 
   return (

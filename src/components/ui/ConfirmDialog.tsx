@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/lib/i18n';
@@ -27,7 +27,7 @@ export function ConfirmDialog({
   cancelLabel,
   destructive,
   resolve,
-}: Confirmation) {
+}: Confirmation): ReactNode {
   const { t } = useTranslation();
   useAnnouncement(title);
 

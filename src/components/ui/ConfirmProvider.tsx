@@ -28,7 +28,7 @@ const HostRegistryContext = createContext<HostRegistry | null>(null);
  * iOS cannot present a `Modal` while a sibling one is open or closing, so the dialog is a plain
  * overlay. The most recently opened `Sheet` hosts it; with no sheet open, this provider does.
  */
-export function ConfirmProvider({ children }: { children: ReactNode }) {
+export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const [hostIds, setHostIds] = useState<string[]>([]);
   const activeHostId = hostIds.at(-1);

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/lib/i18n';
@@ -15,7 +16,12 @@ interface DetailScreenProps extends TitledScreenProps {
 }
 
 /** A stack screen with a back button, which is omitted when there is no previous screen. */
-export function DetailScreen({ title, actions, onBack, ...frameProps }: DetailScreenProps) {
+export function DetailScreen({
+  title,
+  actions,
+  onBack,
+  ...frameProps
+}: DetailScreenProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
 

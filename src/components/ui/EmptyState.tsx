@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, iconSizes, spacing } from '@/theme';
@@ -23,7 +24,7 @@ export function EmptyState({
   action,
   compact = false,
   testID,
-}: EmptyStateProps) {
+}: EmptyStateProps): ReactNode {
   return (
     <View style={[styles.container, !compact && styles.fullSize]} testID={testID}>
       <Icon

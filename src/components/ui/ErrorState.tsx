@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
 
 import { useTranslation } from '@/lib/i18n';
 
@@ -12,7 +13,7 @@ interface ErrorStateProps {
   testID?: string;
 }
 
-export function ErrorState({ title, onRetry, ...emptyStateProps }: ErrorStateProps) {
+export function ErrorState({ title, onRetry, ...emptyStateProps }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
 
   return (

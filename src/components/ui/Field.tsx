@@ -16,7 +16,7 @@ interface FieldProps {
 }
 
 /** Lays out a form control with its label above and its hint or error below. */
-export function Field({ label, hint, error, counter, children }: FieldProps) {
+export function Field({ label, hint, error, counter, children }: FieldProps): ReactNode {
   useAnnouncement(error);
   const message = error || hint;
 

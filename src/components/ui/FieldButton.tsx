@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '@/lib/i18n';
@@ -25,7 +26,11 @@ interface FieldButtonProps extends FieldValueProps {
 }
 
 /** The content of a field box whose value is selected instead of typed. */
-export function FieldValue({ value, placeholder, icon: Icon = ChevronDown }: FieldValueProps) {
+export function FieldValue({
+  value,
+  placeholder,
+  icon: Icon = ChevronDown,
+}: FieldValueProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -47,7 +52,7 @@ export function FieldButton({
   disabled,
   testID,
   ...valueProps
-}: FieldButtonProps) {
+}: FieldButtonProps): ReactNode {
   return (
     <Field label={label} hint={hint} error={error}>
       <Touchable

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, iconSizes, radii, shadows, sizes, spacing } from '@/theme';
@@ -14,7 +15,12 @@ interface FloatingButtonProps {
   testID?: string;
 }
 
-export function FloatingButton({ label, onPress, icon: Icon = Plus, testID }: FloatingButtonProps) {
+export function FloatingButton({
+  label,
+  onPress,
+  icon: Icon = Plus,
+  testID,
+}: FloatingButtonProps): ReactNode {
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.button} testID={testID}>
       <Icon size={iconSizes.lg} color={colors.onPrimary} />

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, iconSizes, radii, sizes, type ColorName } from '@/theme';
@@ -24,7 +25,7 @@ export function IconButton({
   color = variant === 'filled' ? 'onPrimary' : 'text',
   disabled,
   testID,
-}: IconButtonProps) {
+}: IconButtonProps): ReactNode {
   return (
     <Touchable
       aria-label={label}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
@@ -11,7 +12,7 @@ interface KeyValueRowProps {
 }
 
 /** `value` wraps below `label` when both do not fit on one line. */
-export function KeyValueRow({ label, value, testID }: KeyValueRowProps) {
+export function KeyValueRow({ label, value, testID }: KeyValueRowProps): ReactNode {
   return (
     <View accessible style={styles.row} testID={testID}>
       <AppText color="textSecondary">{label}</AppText>

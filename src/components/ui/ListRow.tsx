@@ -43,7 +43,7 @@ export function ListRow({
   accessibilityLabel,
   testID,
   ...contentProps
-}: ListRowProps) {
+}: ListRowProps): ReactNode {
   const rowStyle = [styles.row, styles[variant]];
   const content = (
     <>
@@ -86,7 +86,7 @@ export function SwitchRow({
   disabled,
   testID,
   ...contentProps
-}: SwitchRowProps) {
+}: SwitchRowProps): ReactNode {
   return (
     <Touchable
       role="switch"
@@ -111,7 +111,7 @@ export function SwitchRow({
   );
 }
 
-function RowContent({ title, subtitle, icon: Icon, destructive }: RowContentProps) {
+function RowContent({ title, subtitle, icon: Icon, destructive }: RowContentProps): ReactNode {
   return (
     <>
       {Icon && <Icon size={iconSizes.lg} color={destructive ? colors.error : colors.primary} />}

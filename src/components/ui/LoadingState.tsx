@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useTranslation } from '@/lib/i18n';
@@ -8,7 +9,7 @@ interface LoadingStateProps {
   testID?: string;
 }
 
-export function LoadingState({ compact = false, testID }: LoadingStateProps) {
+export function LoadingState({ compact = false, testID }: LoadingStateProps): ReactNode {
   const { t } = useTranslation();
 
   return (

@@ -38,7 +38,7 @@ export function Notice({
   action,
   children,
   testID,
-}: NoticeProps) {
+}: NoticeProps): ReactNode {
   const { fill, accent, text } = tones[tone];
 
   return (

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/theme';
@@ -35,7 +36,7 @@ export function PermissionPrimer({
   onSkip,
   loading,
   testID,
-}: PermissionPrimerProps) {
+}: PermissionPrimerProps): ReactNode {
   return (
     <View style={styles.container} testID={testID}>
       <View style={styles.explanation}>

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/lib/i18n';
@@ -26,7 +26,7 @@ interface PickerFieldProps<Value extends string> {
 }
 
 /** A field that opens the system picker: a wheel in a sheet on iOS, a dialog on Android. */
-export function PickerField<Value extends string>(props: PickerFieldProps<Value>) {
+export function PickerField<Value extends string>(props: PickerFieldProps<Value>): ReactNode {
   return Platform.OS === 'ios' ? <WheelPickerField {...props} /> : <DialogPickerField {...props} />;
 }
 
@@ -35,7 +35,7 @@ function WheelPickerField<Value extends string>({
   value,
   onChange,
   ...fieldProps
-}: PickerFieldProps<Value>) {
+}: PickerFieldProps<Value>): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const [wheelValue, setWheelValue] = useState<Value>();
@@ -90,7 +90,7 @@ function DialogPickerField<Value extends string>({
   error,
   disabled = false,
   testID,
-}: PickerFieldProps<Value>) {
+}: PickerFieldProps<Value>): ReactNode {
   const { t } = useTranslation();
   const selectedOption = options.find((option) => option.value === value);
 
@@ -133,7 +133,7 @@ function DialogPickerField<Value extends string>({
   );
 }
 
-function renderPickerItem({ value, label }: Option<string>) {
+function renderPickerItem({ value, label }: Option<string>): ReactNode {
   return <Picker.Item key={value} value={value} label={label} />;
 }
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/theme';
@@ -10,7 +11,7 @@ interface ProgressBarProps {
 }
 
 /** Decorative: the caller states the same figure in text. */
-export function ProgressBar({ fraction, color = colors.primary }: ProgressBarProps) {
+export function ProgressBar({ fraction, color = colors.primary }: ProgressBarProps): ReactNode {
   return (
     <View aria-hidden style={styles.track}>
       <View style={[styles.fill, { width: `${fraction * 100}%`, backgroundColor: color }]} />

@@ -47,7 +47,7 @@ export function ScreenFrame({
   floatingButton,
   children,
   testID,
-}: ScreenFrameProps) {
+}: ScreenFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 

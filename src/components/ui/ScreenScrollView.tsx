@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { colors, spacing } from '@/theme';
@@ -16,7 +16,7 @@ export function ScreenScrollView({
   refreshing = false,
   contentContainerStyle,
   ...scrollViewProps
-}: ScreenScrollViewProps) {
+}: ScreenScrollViewProps): ReactNode {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

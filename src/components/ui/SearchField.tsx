@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/lib/i18n';
@@ -15,7 +16,7 @@ interface SearchFieldProps extends AppTextInputProps {
   placeholder: string;
 }
 
-export function SearchField(inputProps: SearchFieldProps) {
+export function SearchField(inputProps: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { value, placeholder, onChangeText } = inputProps;
 

@@ -10,7 +10,7 @@ interface SectionHeadingProps {
   trailing?: ReactNode;
 }
 
-export function SectionHeading({ title, trailing }: SectionHeadingProps) {
+export function SectionHeading({ title, trailing }: SectionHeadingProps): ReactNode {
   return (
     <View style={styles.row}>
       <AppText role="heading" variant="label" color="textSecondary" style={styles.title}>

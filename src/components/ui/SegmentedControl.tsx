@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/theme';
@@ -21,7 +22,7 @@ export function SegmentedControl<Value>({
   onChange,
   label,
   testID,
-}: SegmentedControlProps<Value>) {
+}: SegmentedControlProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track} testID={testID}>
       {options.map((option) => {

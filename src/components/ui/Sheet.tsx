@@ -32,7 +32,7 @@ interface SheetProps extends SheetPanelProps {
  * A bottom sheet sized to its content. RBSheet's own animation needs a fixed height and runs on the
  * JavaScript thread, so its durations are 0 and the panel slides on the native driver.
  */
-export function Sheet({ visible, ...panelProps }: SheetProps) {
+export function Sheet({ visible, ...panelProps }: SheetProps): ReactNode {
   const sheetRef = useRef<ComponentRef<typeof RBSheet>>(null);
   const insets = useSafeAreaInsets();
   const confirmation = useHostedConfirmation(visible);
@@ -74,7 +74,7 @@ export function Sheet({ visible, ...panelProps }: SheetProps) {
   );
 }
 
-function SheetPanel({ title, onClose, footer, children, testID }: SheetPanelProps) {
+function SheetPanel({ title, onClose, footer, children, testID }: SheetPanelProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));

@@ -1,4 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/lib/i18n';
@@ -33,7 +34,7 @@ export function StarRating({
   size = iconSizes.sm,
   showValue = false,
   testID,
-}: StarRatingProps) {
+}: StarRatingProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -63,7 +64,7 @@ export function StarRatingInput({
   hint,
   error,
   testID,
-}: StarRatingInputProps) {
+}: StarRatingInputProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -86,7 +87,7 @@ export function StarRatingInput({
   );
 }
 
-function FractionalStar({ size, fraction }: { size: number; fraction: number }) {
+function FractionalStar({ size, fraction }: { size: number; fraction: number }): ReactNode {
   if (fraction <= 0 || fraction >= 1) return <StarIcon size={size} isFilled={fraction >= 1} />;
 
   return (
@@ -99,7 +100,7 @@ function FractionalStar({ size, fraction }: { size: number; fraction: number }) 
   );
 }
 
-function StarIcon({ size, isFilled }: { size: number; isFilled: boolean }) {
+function StarIcon({ size, isFilled }: { size: number; isFilled: boolean }): ReactNode {
   return (
     <Star
       size={size}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/theme';
@@ -11,7 +12,7 @@ interface StatProps {
   testID?: string;
 }
 
-export function Stat({ label, value, color, testID }: StatProps) {
+export function Stat({ label, value, color, testID }: StatProps): ReactNode {
   return (
     <View accessible testID={testID}>
       <AppText variant="caption" color="textSecondary">

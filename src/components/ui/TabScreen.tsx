@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/theme';
@@ -6,7 +7,7 @@ import { AppText } from './AppText';
 import { ScreenFrame, type TitledScreenProps } from './ScreenFrame';
 
 /** The root screen of a tab. */
-export function TabScreen({ title, actions, ...frameProps }: TitledScreenProps) {
+export function TabScreen({ title, actions, ...frameProps }: TitledScreenProps): ReactNode {
   const titleBar = (
     <View style={styles.titleBar}>
       <AppText

@@ -24,7 +24,7 @@ type ShowToast = (options: ToastOptions) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
-export function ToastProvider({ children }: { children: ReactNode }) {
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<ToastOptions | null>(null);
 
   useEffect(() => {
@@ -53,7 +53,11 @@ export function useToast(): ShowToast {
   return showToast;
 }
 
-function Toast({ message, action, onDismiss }: ToastOptions & { onDismiss: () => void }) {
+function Toast({
+  message,
+  action,
+  onDismiss,
+}: ToastOptions & { onDismiss: () => void }): ReactNode {
   const insets = useSafeAreaInsets();
   useAnnouncement(message);
 

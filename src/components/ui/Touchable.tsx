@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -13,7 +14,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: a `Pressable` that dims while pressed or disabled. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps) {
+export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"

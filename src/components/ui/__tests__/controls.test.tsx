@@ -1,0 +1,86 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import {
+  Button,
+  MultiChipGroup,
+  PickerField,
+  SearchField,
+  StarRating,
+  SwitchRow,
+  TextField,
+} from '@/components/ui';
+
+import { selectPickerOption } from '../../../../tests/support/picker';
+import { renderInProviders } from './renderInProviders';
+
+const options = [
+  { value: 'day', label: 'Day' },
+  { value: 'night', label: 'Night' },
+];
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a loading Button ignores presses', () => {
+  const onPress = jest.fn();
+  renderInProviders(<Button label="Save" loading onPress={onPress} />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save', busy: true }));
+
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test('a TextField error replaces its hint as an alert', () => {
+  renderInProviders(<TextField label="Pay" hint="Before tax" error="Too large" />);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Too large');
+  expect(screen.queryByText('Before tax')).toBeNull();
+});
+
+test('the clear button empties a SearchField', () => {
+  const onChangeText = jest.fn();
+  renderInProviders(<SearchField placeholder="Search" value="물류" onChangeText={onChangeText} />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Clear' }));
+
+  expect(onChangeText).toHaveBeenCalledWith('');
+});
+
+test('a SwitchRow is a single switch that toggles on press', () => {
+  const onValueChange = jest.fn();
+  renderInProviders(<SwitchRow title="Replies" value onValueChange={onValueChange} />);
+
+  fireEvent.press(screen.getByRole('switch', { checked: true }));
+
+  expect(onValueChange).toHaveBeenCalledWith(false);
+});
+
+test.each([
+  ['Night', ['day', 'night']],
+  ['Day', []],
+])('pressing %s in a MultiChipGroup gives %j', (label, expectedValues) => {
+  const onChange = jest.fn();
+  renderInProviders(<MultiChipGroup options={options} values={['day']} onChange={onChange} />);
+
+  fireEvent.press(screen.getByRole('checkbox', { name: label }));
+
+  expect(onChange).toHaveBeenCalledWith(expectedValues);
+});
+
+test('a StarRating is labeled with its rounded value', () => {
+  renderInProviders(<StarRating rating={3.666} />);
+
+  expect(screen.getByLabelText('Rated 3.7 out of 5')).toBeOnTheScreen();
+});
+
+test.each(['android', 'ios'])('a PickerField reports the selected value on %s', async (os) => {
+  jest.replaceProperty(Platform, 'OS', os);
+  const onChange = jest.fn();
+  renderInProviders(
+    <PickerField label="Shift" options={options} value={null} onChange={onChange} />,
+  );
+
+  await selectPickerOption('Shift', 'Night');
+
+  expect(onChange.mock.calls).toEqual([['night']]);
+});
