@@ -1,0 +1,5 @@
+from harupum.jobs.gateway import JobSource
+
+
+def create_fake_job_sources() -> list[JobSource]:
+    return []

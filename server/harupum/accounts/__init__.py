@@ -1,0 +1,1 @@
+"""Members, sessions, suspension state and blocks."""

@@ -1,0 +1,101 @@
+"""Access decorators. Each route that knows its caller has exactly one, below the route line."""
+
+from collections.abc import Callable
+from functools import wraps
+from typing import Any
+
+from flask import Response
+from flask_jwt_extended import get_current_user, verify_jwt_in_request
+
+from harupum.accounts.models import User
+from harupum.accounts.sessions import find_session_member, is_session_revoked
+from harupum.core.api import View, document_view
+from harupum.core.errors import ApiError, ForbiddenError
+from harupum.core.extensions import jwt
+
+_TOKEN_REQUIRED: list[dict[str, list[str]]] = [{"sessionToken": []}]
+_TOKEN_OPTIONAL = [*_TOKEN_REQUIRED, {}]
+
+
+class UnauthorizedError(ApiError):
+    def __init__(self, code: str = "unauthorized") -> None:
+        message = "The session token is missing, invalid or revoked."
+        super().__init__(401, code, message, headers={"WWW-Authenticate": "Bearer"})
+
+
+def allow_visitor(view: View) -> View:
+    """Admit everyone. A token is optional, but an invalid one is refused."""
+    return _guard_view(view, lambda: verify_jwt_in_request(optional=True), _TOKEN_OPTIONAL)
+
+
+def require_member(view: View) -> View:
+    """Admit any member, including a suspended one."""
+    return _guard_view(view, verify_jwt_in_request, _TOKEN_REQUIRED)
+
+
+def require_active_member(view: View) -> View:
+    """Admit members who are not suspended."""
+    return _guard_view(view, _verify_active_member, _TOKEN_REQUIRED)
+
+
+def require_moderator(view: View) -> View:
+    """Admit moderators who are not suspended."""
+    return _guard_view(view, _verify_moderator, _TOKEN_REQUIRED)
+
+
+def get_current_member() -> User:
+    """Return the caller of a route with a `require_…` decorator."""
+    member = get_optional_member()
+    if member is None:
+        raise UnauthorizedError
+    return member
+
+
+def get_optional_member() -> User | None:
+    """Return the caller of an `allow_visitor` route, or None for a visitor."""
+    member: User | None = get_current_user()
+    return member
+
+
+def _guard_view(view: View, verify_access: Callable[[], object], security: object) -> View:
+    @wraps(view)
+    def run_guarded(*args: Any, **kwargs: Any) -> Any:
+        verify_access()
+        return view(*args, **kwargs)
+
+    return document_view(run_guarded, security=security)
+
+
+def _verify_active_member() -> None:
+    verify_jwt_in_request()
+    _refuse_suspended_member()
+
+
+def _verify_moderator() -> None:
+    verify_jwt_in_request()
+    if not get_current_member().is_moderator:
+        raise ForbiddenError("This route requires the moderator role.")
+    _refuse_suspended_member()
+
+
+def _refuse_suspended_member() -> None:
+    if get_current_member().is_suspended:
+        raise ApiError(403, "account_suspended", "A suspended account cannot write.")
+
+
+@jwt.user_lookup_loader
+def _load_member(_header: dict[str, Any], claims: dict[str, Any]) -> User | None:
+    return find_session_member(claims)
+
+
+@jwt.user_lookup_error_loader
+def _handle_unknown_session(_header: dict[str, Any], claims: dict[str, Any]) -> Response:
+    code = "session_revoked" if is_session_revoked(claims) else "unauthorized"
+    return UnauthorizedError(code).to_response()
+
+
+@jwt.unauthorized_loader
+@jwt.invalid_token_loader
+@jwt.expired_token_loader
+def _handle_token_error(*_reason: object) -> Response:
+    return UnauthorizedError().to_response()

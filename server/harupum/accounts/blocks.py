@@ -1,0 +1,18 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, exists
+
+from harupum.accounts.models import Block
+
+MemberIdExpression = UUID | SQLColumnExpression[Any]
+
+
+def is_not_blocked(
+    viewer_id: MemberIdExpression | None, author_id: MemberIdExpression
+) -> ColumnElement[bool]:
+    """Return the SQL condition that `viewer_id` has not blocked `author_id`.
+
+    Either may be a value, a column or a bind parameter. A null `viewer_id` blocks no one.
+    """
+    return ~exists().where(Block.user_id == viewer_id, Block.blocked_id == author_id)

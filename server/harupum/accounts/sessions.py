@@ -1,0 +1,48 @@
+"""Session tokens. A token does not expire; raising `session_version` revokes it."""
+
+from typing import Any
+from uuid import UUID
+
+from flask_jwt_extended import create_access_token
+from sqlalchemy import bindparam, select
+
+from harupum.accounts.models import User
+from harupum.core.extensions import db, socketio
+from harupum.core.transactions import run_after_commit
+
+_SELECT_BY_SUBJECT = select(User).where(User.token_subject == bindparam("subject"))
+
+
+def create_session_token(member: User) -> str:
+    return create_access_token(
+        identity=str(member.token_subject),
+        expires_delta=False,
+        additional_claims={"version": member.session_version},
+    )
+
+
+def find_session_member(claims: dict[str, Any]) -> User | None:
+    user = _find_subject(claims)
+    return user if user is not None and user.session_version == claims["version"] else None
+
+
+def is_session_revoked(claims: dict[str, Any]) -> bool:
+    """Whether the token was superseded, as opposed to unknown, as after a database restore."""
+    user = _find_subject(claims)
+    return user is not None and user.session_version > claims["version"]
+
+
+def get_member_room(member_id: UUID) -> str:
+    """Return the Socket.IO room that the member's authenticated sockets join."""
+    return f"member:{member_id}"
+
+
+def revoke_sessions(member: User) -> None:
+    """Invalidate every token of `member` and stop private events to their open sockets."""
+    member.session_version += 1
+    room = get_member_room(member.id)
+    run_after_commit(lambda: socketio.close_room(room, namespace="/"))
+
+
+def _find_subject(claims: dict[str, Any]) -> User | None:
+    return db.session.scalar(_SELECT_BY_SUBJECT, {"subject": UUID(claims["sub"])})

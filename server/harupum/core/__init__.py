@@ -1,0 +1,1 @@
+"""Infrastructure that every feature package shares. It imports no feature package."""

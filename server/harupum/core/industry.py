@@ -1,0 +1,9 @@
+from enum import StrEnum
+
+
+class Industry(StrEnum):
+    CONSTRUCTION = "construction"
+    LOGISTICS = "logistics"
+    MANUFACTURING = "manufacturing"
+    DELIVERY = "delivery"
+    CLEANING = "cleaning"

@@ -1,0 +1,69 @@
+"""Rate limits in Redis, under keys that reveal neither an IP address nor a member id."""
+
+import hmac
+import math
+import time
+from collections.abc import Callable
+
+from flask import Flask, Response, request
+from flask_jwt_extended import get_current_user
+from flask_limiter import Limiter, RateLimitExceeded
+
+from harupum.core.api import View
+from harupum.core.errors import ApiError
+from harupum.core.settings import Settings, get_settings
+
+REDIS_TIMEOUT_SECONDS = 1
+
+
+def _hash_subject(subject: str) -> str:
+    secret = get_settings().jwt_secret_key.encode()
+    return hmac.new(secret, f"rate-limit:{subject}".encode(), "sha256").hexdigest()
+
+
+def _get_address_key() -> str:
+    return _hash_subject(str(request.remote_addr))
+
+
+def _get_member_key() -> str:
+    return _hash_subject(str(get_current_user().id))
+
+
+# While Redis is unreachable, each process counts in its own memory.
+limiter = Limiter(_get_address_key, strategy="moving-window", in_memory_fallback_enabled=True)
+
+
+def limit_per_address(limit: str) -> Callable[[View], View]:
+    """Allow each IP address `limit` calls, such as "30/hour"."""
+    return limiter.limit(limit)
+
+
+def limit_per_member(limit: str) -> Callable[[View], View]:
+    """Allow each member `limit` calls, such as "20/day".
+
+    Make it the innermost decorator, so that invalid input and idempotent repeats do not count.
+    """
+    return limiter.limit(limit, key_func=_get_member_key)
+
+
+def init_rate_limits(app: Flask, settings: Settings) -> None:
+    app.config.update(
+        RATELIMIT_ENABLED=settings.is_rate_limit_enabled,
+        RATELIMIT_STORAGE_URI=settings.redis_url,
+        RATELIMIT_STORAGE_OPTIONS={
+            "key_prefix": f"{settings.redis_namespace}:limits",
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+    )
+    limiter.init_app(app)
+    app.register_error_handler(RateLimitExceeded, _handle_rate_limit)
+
+
+def _handle_rate_limit(error: RateLimitExceeded) -> Response:
+    window_seconds = error.limit.limit.get_expiry()
+    assert limiter.current_limit is not None
+    remaining_seconds = math.ceil(limiter.current_limit.reset_at - time.time())
+    headers = {"Retry-After": str(max(1, min(remaining_seconds, window_seconds)))}
+    message = f"Rate limit exceeded: {error.description}."
+    return ApiError(429, "rate_limited", message, headers=headers).to_response()

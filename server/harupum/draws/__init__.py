@@ -1,0 +1,1 @@
+"""The weekly draw: closing, settlement, prizes and vouchers."""
