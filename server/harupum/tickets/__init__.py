@@ -1,0 +1,1 @@
+"""The lucky ticket ledger and the weeks that tickets belong to."""
