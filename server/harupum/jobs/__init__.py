@@ -1,0 +1,1 @@
+"""Job listings: gathered from outside sources, stored in PostgreSQL and searched."""

@@ -1,0 +1,134 @@
+"""The statements with which a sync writes listings."""
+
+from collections.abc import Collection, Sequence
+from datetime import timedelta
+from itertools import chain
+from typing import Any
+
+from sqlalchemy import Row, SQLColumnExpression, delete, exists, func, tuple_, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
+
+from harupum.core.extensions import db
+from harupum.core.korea_time import get_korea_today
+from harupum.jobs.models import JobListing, JobListingRegion
+from harupum.jobs.sources.base import JobProvider
+from harupum.regions.catalog import list_enclosing_codes
+
+# No listing is loaded in the session, and rows with different NULL columns share one statement.
+_BULK_OPTIONS = {"synchronize_session": False, "render_nulls": True}
+
+
+def upsert_listings(
+    provider: JobProvider, run_number: int, listing_values: Sequence[dict[str, Any]]
+) -> int:
+    """Insert or update listings and return their number.
+
+    A source id that this run has already seen is skipped, because sources yield the newest first.
+    """
+    if not listing_values:
+        return 0
+    rows = [
+        values | {"provider": provider, "last_seen_run_number": run_number}
+        for values in listing_values
+    ]
+    insertion = insert(JobListing)
+    statement = insertion.on_conflict_do_update(
+        index_elements=[JobListing.provider, JobListing.source_id],
+        set_={column_name: insertion.excluded[column_name] for column_name in rows[0]},
+        where=JobListing.last_seen_run_number < insertion.excluded.last_seen_run_number,
+    ).returning(
+        JobListing.id,
+        JobListing.region_codes,
+        JobListing.industry,
+        JobListing.pay_period,
+        JobListing.posted_on,
+        JobListing.duplicate_key,
+    )
+    listings = db.session.execute(statement, rows, execution_options=_BULK_OPTIONS).all()
+    _replace_listing_regions(listings)
+    mark_duplicates({listing.duplicate_key for listing in listings})
+    return len(listings)
+
+
+def expire_listings(provider: JobProvider, run_number: int, source_ids: Sequence[str]) -> None:
+    """Stop serving the stored listings that their source now reports in a form that is dropped."""
+    statement = (
+        update(JobListing)
+        .where(
+            JobListing.provider == provider,
+            JobListing.source_id.in_(source_ids),
+            JobListing.last_seen_run_number < run_number,
+        )
+        .values(expires_on=get_korea_today() - timedelta(days=1), last_seen_run_number=run_number)
+    )
+    db.session.execute(statement, execution_options=_BULK_OPTIONS)
+
+
+def delete_expired_listings(provider: JobProvider) -> None:
+    statement = delete(JobListing).where(
+        JobListing.provider == provider, JobListing.expires_on < get_korea_today()
+    )
+    db.session.execute(statement, execution_options=_BULK_OPTIONS)
+
+
+def delete_unseen_listings(provider: JobProvider, run_number: int) -> None:
+    statement = delete(JobListing).where(
+        JobListing.provider == provider, JobListing.last_seen_run_number < run_number
+    )
+    db.session.execute(statement, execution_options=_BULK_OPTIONS)
+
+
+def mark_duplicates(duplicate_keys: Collection[str] | None = None) -> None:
+    """Recompute `is_duplicate` for the listings with `duplicate_keys`, or for all.
+
+    A listing is a duplicate if an open listing of higher precedence has the same company, all its
+    regions and the same title. A truncated title equals any title that it is a prefix of.
+    """
+    other = aliased(JobListing)
+    is_duplicate = exists().where(
+        other.duplicate_key == JobListing.duplicate_key,
+        other.expires_on >= get_korea_today(),
+        other.region_codes.contains(JobListing.region_codes),
+        (other.title_key == JobListing.title_key)
+        | (JobListing.is_title_truncated & func.starts_with(other.title_key, JobListing.title_key)),
+        _build_precedence(other) > _build_precedence(JobListing),
+    )
+    statement = (
+        update(JobListing)
+        .where(JobListing.is_duplicate != is_duplicate)
+        .values(is_duplicate=~JobListing.is_duplicate)
+    )
+    if duplicate_keys is not None:
+        statement = statement.where(JobListing.duplicate_key.in_(duplicate_keys))
+    db.session.execute(statement, execution_options=_BULK_OPTIONS)
+
+
+def _build_precedence(listing: type[JobListing]) -> SQLColumnExpression[Any]:
+    """Rank copies of one job: the complete title, more regions, a stated pay, then the newest."""
+    return tuple_(
+        func.length(listing.title_key),
+        func.cardinality(listing.region_codes),
+        listing.pay_period.is_not(None),
+        listing.posted_on,
+        listing.id,
+    )
+
+
+def _replace_listing_regions(listings: Sequence[Row[*tuple[Any, ...]]]) -> None:
+    listing_ids = [listing.id for listing in listings]
+    deletion = delete(JobListingRegion).where(JobListingRegion.listing_id.in_(listing_ids))
+    db.session.execute(deletion, execution_options=_BULK_OPTIONS)
+    rows = [
+        {
+            "listing_id": listing.id,
+            "region_code": region_code,
+            "industry": listing.industry,
+            "pay_period": listing.pay_period,
+            "posted_on": listing.posted_on,
+        }
+        for listing in listings
+        for region_code in set(chain.from_iterable(map(list_enclosing_codes, listing.region_codes)))
+    ]
+    if rows:
+        db.session.execute(insert(JobListingRegion), rows, execution_options=_BULK_OPTIONS)
