@@ -1,0 +1,1 @@
+"""Incentive notices and their alerts."""

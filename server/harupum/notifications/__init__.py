@@ -1,0 +1,1 @@
+"""The inbox, delivery to the app, push tokens and alert preferences."""
