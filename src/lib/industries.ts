@@ -1,0 +1,7 @@
+export const INDUSTRIES = [
+  'construction',
+  'logistics',
+  'manufacturing',
+  'delivery',
+  'cleaning',
+] as const;
