@@ -1,0 +1,1 @@
+"""Posts, their photos, comments and likes."""

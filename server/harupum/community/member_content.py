@@ -1,0 +1,56 @@
+"""The community's part of account deletion."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select, union, update
+
+from harupum.community.comments import erase_comment
+from harupum.community.models import Comment, ContentStatus, Post, PostLike
+from harupum.community.post_images import delete_unattached_images
+from harupum.community.posts import erase_posts
+from harupum.core.extensions import db
+from harupum.sites.service import block_site_merges
+
+
+def delete_member_content(member_id: UUID, *, delete_posts: bool) -> None:
+    """Delete a locked member's likes and unattached uploads, and optionally all that they wrote.
+
+    Content that remains refers to the erased account row, so that a site still counts the
+    member's reviews once.
+    """
+    _lock_affected_posts(member_id)
+    _delete_likes(member_id)
+    delete_unattached_images(member_id)
+    if not delete_posts:
+        return
+    comments = select(Comment).where(
+        Comment.author_id == member_id, Comment.status != ContentStatus.DELETED
+    )
+    for comment in db.session.scalars(comments).all():
+        erase_comment(comment)
+    posts = select(Post).where(Post.author_id == member_id, Post.status != ContentStatus.DELETED)
+    erase_posts(member_id, db.session.scalars(posts).all())
+
+
+def _lock_affected_posts(member_id: UUID) -> None:
+    """Lock in id order, so that two simultaneous account deletions cannot deadlock."""
+    block_site_merges()
+    post_ids = union(
+        select(Post.id).where(Post.author_id == member_id),
+        select(Comment.post_id).where(Comment.author_id == member_id),
+        select(PostLike.post_id).where(PostLike.member_id == member_id),
+    )
+    db.session.execute(
+        select(Post.id)
+        .where(Post.id.in_(post_ids))
+        .order_by(Post.id)
+        .with_for_update(key_share=True)
+    )
+
+
+def _delete_likes(member_id: UUID) -> None:
+    liked_post_ids = select(PostLike.post_id).where(PostLike.member_id == member_id)
+    db.session.execute(
+        update(Post).where(Post.id.in_(liked_post_ids)).values(like_count=Post.like_count - 1)
+    )
+    db.session.execute(delete(PostLike).where(PostLike.member_id == member_id))

@@ -1,0 +1,89 @@
+"""Keeps the site aggregates equal to the visible posts."""
+
+from collections import Counter
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, exists, func, select, update
+from sqlalchemy.dialects.postgresql import distinct_on
+
+from harupum.accounts.models import User
+from harupum.audit.service import record_moderator_action
+from harupum.community.models import IS_POST_VISIBLE, Board, Post
+from harupum.core.errors import ApiError
+from harupum.core.extensions import db
+from harupum.site_ratings.models import ReviewMetric, SiteSummary
+from harupum.site_ratings.tallies import (
+    Tallies,
+    delete_aggregates,
+    lock_summaries,
+    replace_tallies,
+)
+from harupum.sites.service import get_canonical_site, lock_sites_for_merge, redirect_site
+
+
+@contextmanager
+def maintain_site_aggregates(author_id: UUID, site_ids: Iterable[UUID | None]) -> Iterator[None]:
+    """Wrap a change to the posts of `author_id`. `site_ids` holds their old and new sites."""
+    summaries = lock_summaries({site_id for site_id in site_ids if site_id is not None})
+    previous_tallies = [_tally_latest_review(summary.site_id, author_id) for summary in summaries]
+    yield
+    db.session.flush()
+    for summary, removed in zip(summaries, previous_tallies, strict=True):
+        added = _tally_latest_review(summary.site_id, author_id)
+        replace_tallies(summary, removed=removed, added=added)
+        _refresh_activity(summary)
+
+
+def merge_sites(moderator: User, source_site_id: UUID, target_site_id: UUID) -> None:
+    """Move the posts and names of the source site to the target site."""
+    lock_sites_for_merge()
+    source = get_canonical_site(source_site_id)
+    target = get_canonical_site(target_site_id)
+    if source is target:
+        raise ApiError(409, "same_site", "siteId and targetSiteId refer to the same site.")
+
+    redirect_site(source, target)
+    db.session.execute(update(Post).where(Post.site_id == source.id).values(site_id=target.id))
+    # The tallies cannot be added, because a member who reviewed both sites now counts once.
+    delete_aggregates([source.id, target.id])
+    [summary] = lock_summaries([target.id])
+    latest_reviews = _select_reviews(target.id).ext(distinct_on(Post.author_id))
+    replace_tallies(summary, removed=Counter(), added=_tally_reviews(latest_reviews))
+    _refresh_activity(summary)
+
+    details = {"sourceName": source.name, "targetName": target.name}
+    record_moderator_action(moderator, "merge_sites", "site", target.id, details)
+
+
+def _select_reviews(site_id: UUID) -> Select[*tuple[Any, ...]]:
+    return (
+        select(*(getattr(Post, metric) for metric in ReviewMetric))
+        .where(Post.site_id == site_id, Post.board == Board.REVIEW, IS_POST_VISIBLE)
+        .order_by(Post.author_id.desc(), Post.created_at.desc(), Post.id.desc())
+    )
+
+
+def _tally_latest_review(site_id: UUID, author_id: UUID) -> Tallies:
+    return _tally_reviews(_select_reviews(site_id).where(Post.author_id == author_id).limit(1))
+
+
+def _tally_reviews(statement: Select[*tuple[Any, ...]]) -> Tallies:
+    return Counter(
+        (metric, int(value))
+        for row in db.session.execute(statement)
+        for metric, value in zip(ReviewMetric, row, strict=True)
+        if value is not None
+    )
+
+
+def _refresh_activity(summary: SiteSummary) -> None:
+    is_visible_on_site = (Post.site_id == summary.site_id) & IS_POST_VISIBLE
+    latest_review_at = select(func.max(Post.created_at)).where(
+        is_visible_on_site, Post.board == Board.REVIEW
+    )
+    summary.has_visible_posts, summary.latest_review_at = db.session.execute(
+        select(exists().where(is_visible_on_site), latest_review_at.scalar_subquery())
+    ).one()

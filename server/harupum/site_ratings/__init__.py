@@ -1,0 +1,1 @@
+"""Per-site review aggregates, site search and the site page."""

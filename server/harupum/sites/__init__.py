@@ -1,0 +1,1 @@
+"""Site identity: which names mean the same workplace."""
