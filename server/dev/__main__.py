@@ -5,8 +5,17 @@ import json
 import click
 
 from dev.app import SERVER_DIRECTORY, create_development_app
+from dev.fake_lottery import FakeLotteryClient
 from dev.serve import run_server
+from harupum.core.extensions import db
+from harupum.core.korea_time import get_utc_now
 from harupum.core.settings import SettingsError
+from harupum.draws.closing import close_draw, create_missing_draws
+from harupum.draws.lottery import LotteryResult
+from harupum.draws.queries import get_draw
+from harupum.draws.settlement import settle_draw
+from harupum.tickets.week_lock import get_open_week
+from harupum.tickets.weeks import DrawWeek
 
 
 @click.group()
@@ -35,6 +44,32 @@ def export_openapi() -> None:
     document = create_development_app().extensions["api"].spec.to_dict()
     text = json.dumps(document, ensure_ascii=False, indent=2, sort_keys=True)
     (SERVER_DIRECTORY / "openapi.json").write_text(f"{text}\n", encoding="utf-8")
+
+
+@commands.command("settle-draw")
+@click.option("--result", type=int, nargs=7, help="Six winning numbers and the bonus.")
+@click.option("--close-only", is_flag=True, help="Leave the settlement to the operator's screen.")
+def settle_current_draw(result: tuple[int, ...] | None, close_only: bool) -> None:
+    """Close and settle the open week now. Later tickets count toward the next week."""
+    with create_development_app().app_context():
+        week = get_open_week(get_utc_now())
+        lottery_result = _choose_lottery_result(week, result)
+        create_missing_draws()
+        close_draw(week)
+        if not close_only:
+            settle_draw(week.id, lottery_result)
+            db.session.commit()
+        draw = get_draw(week.id)
+        click.echo(f"{draw.week_id} is {draw.status} with {draw.ticket_count} tickets.")
+
+
+def _choose_lottery_result(week: DrawWeek, numbers: tuple[int, ...] | None) -> LotteryResult:
+    if numbers is None:
+        return FakeLotteryClient().fetch_result(week.lottery_round, week.closing_date)
+    try:
+        return LotteryResult(numbers[:-1], numbers[-1])
+    except ValueError as error:
+        raise click.BadParameter(str(error), param_hint="--result") from None
 
 
 commands()

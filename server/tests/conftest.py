@@ -20,6 +20,7 @@ from harupum.app import create_app
 from harupum.core.extensions import db, socketio
 from harupum.core.rate_limits import limiter
 from tests.support.client import IsolatedClient
+from tests.support.clock import parse_korea_time
 from tests.support.concurrency import wait_until
 from tests.support.factories import UserFactory
 
@@ -85,6 +86,12 @@ def rate_limits(app, monkeypatch):
     """Enable the rate limits, which are off in other tests."""
     monkeypatch.setattr(limiter, "enabled", True)
     limiter.reset()
+
+
+@pytest.fixture
+def set_korea_time(time_machine):
+    """Return a function that freezes the clock at a Korea time such as "2027-01-02 18:00"."""
+    return lambda text: time_machine.move_to(parse_korea_time(text), tick=False)
 
 
 @pytest.fixture

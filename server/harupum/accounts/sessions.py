@@ -17,7 +17,8 @@ def create_session_token(member: User) -> str:
     return create_access_token(
         identity=str(member.token_subject),
         expires_delta=False,
-        additional_claims={"version": member.session_version},
+        # Without a real issue time, a host whose clock is behind still accepts the token.
+        additional_claims={"version": member.session_version, "iat": 0, "nbf": 0},
     )
 
 

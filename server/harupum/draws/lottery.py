@@ -8,7 +8,8 @@ import requests
 
 # The JSON call of the results website. There is no official API.
 RESULT_URL = "https://www.dhlottery.co.kr/lt645/selectPstLt645Info.do"
-TIMEOUT_SECONDS = 10
+# Below the app's 10 s timeout, because the operator's retry waits for the fetch.
+TIMEOUT_SECONDS = 8
 WINNING_NUMBER_COUNT = 6
 MAX_LOTTERY_NUMBER = 45
 

@@ -7,6 +7,7 @@ began before it, and every later grant sees the close.
 from datetime import datetime
 
 from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
 
 from harupum.core.extensions import db
 from harupum.tickets.models import ClosedWeek
@@ -33,4 +34,4 @@ def lock_open_week(instant: datetime) -> DrawWeek:
 def close_week(week: DrawWeek) -> None:
     """Wait for the grants in progress, then send later ones to the next week."""
     db.session.execute(select(func.pg_advisory_xact_lock(_LOCK_KEY)))
-    db.session.add(ClosedWeek(week_id=week.id))
+    db.session.execute(insert(ClosedWeek).values(week_id=week.id).on_conflict_do_nothing())
