@@ -1,0 +1,2 @@
+export { createRealtimeClient } from './createRealtimeClient';
+export { usePostRoom, useRealtimeEvent } from './hooks';

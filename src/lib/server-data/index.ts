@@ -1,0 +1,6 @@
+export { type Page, updateListItems } from './pagedApi';
+export { cachedEndpointsCleared, readCacheSlice } from './readCacheSlice';
+export { loadReadCache, startServerDataListeners } from './readCacheStorage';
+export { type PagedQueryState, usePagedQuery } from './usePagedQuery';
+export type { QueryState } from './useQueryState';
+export { useServerQuery } from './useServerQuery';
