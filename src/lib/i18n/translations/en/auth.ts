@@ -1,1 +1,77 @@
-export const auth = {};
+export const auth = {
+  tagline: 'Know the site before you go.\nKeep track of every day you work.',
+  next: 'Next',
+  signUp: 'Sign up',
+  hasAccount: 'I already have an account',
+  browse: 'Look around without signing up',
+  needsConnection: "You're offline. This step needs a connection.",
+  prompt: {
+    title: 'Sign in to continue',
+    message: 'All you need is a nickname. We never ask for your name or phone number.',
+    action: 'Sign up or sign in',
+  },
+  age: {
+    label: 'Year of birth',
+    hint: 'Used only to check your age. Nobody else sees it.',
+    placeholder: 'e.g. 1985',
+    formatError: 'Enter the four digits of your birth year, such as 1985.',
+    birthdayQuestion: 'Have you had your birthday this year?',
+    birthdayPassed: 'Yes',
+    birthdayUpcoming: 'Not yet',
+    birthdayError: 'Choose one.',
+  },
+  terms: {
+    title: 'Before you start',
+    keyPoints: {
+      anonymous: 'You go by a nickname only. We collect no real name or contact details.',
+      deviceOnly: 'Your work log and fortune details stay on this phone.',
+      conduct: 'Write what you saw yourself. Abuse, ads and personal details get hidden.',
+      hiring: 'Harupum only shares information. Hiring is between you and the employer.',
+    },
+    termsOfService: 'Terms of service',
+    privacyPolicy: 'Privacy policy',
+    accept: 'I agree to the terms of service and the privacy policy',
+    acceptError: 'You need to agree in order to sign up.',
+  },
+  nickname: {
+    title: 'Choose a nickname',
+    message:
+      "It appears on everything you write. Avoid your real name and what you're called on site.",
+    label: 'Nickname',
+    hint: '2 to 12 letters, digits or underscores',
+    available: 'This nickname is available.',
+    lengthError: 'Use 2 to 12 characters.',
+    characterError: 'Use only letters, digits and underscores, with no spaces.',
+    notAllowed: "This nickname can't be used. Words such as admin and moderator are reserved.",
+    submit: 'Create account',
+  },
+  recoveryCode: {
+    title: 'Save your recovery code',
+    message: 'On a new phone, you sign in with your nickname and this code.',
+    label: 'Recovery code',
+    copy: 'Copy code',
+    warning:
+      "We don't know who you are, so we can't replace a lost code. Keep it outside this phone and show it to no one.",
+    saved: "I've saved my nickname and code",
+    savedError: 'Save the code, then tick this box.',
+    start: 'Get started',
+  },
+  signIn: {
+    action: 'Sign in',
+    title: 'Welcome back',
+    message: 'Signing in here signs you out on your old phone.',
+    recoveryCodeHint: 'The 16 characters you got when you signed up',
+    nicknameError: 'Enter your nickname.',
+    recoveryCodeError: 'Enter your recovery code.',
+  },
+  suspension: {
+    title: 'Your account is suspended',
+    titleUntil: 'Your account is suspended until %{time}',
+    message: "You can read and use your work log, but you can't post, comment, like or check in.",
+  },
+  apiErrors: {
+    underage: 'You must be 14 or older to use Harupum.',
+    nickname_in_use: 'Nickname in use',
+    invalid_credentials: "This nickname and recovery code don't match. Check both.",
+  },
+};

@@ -23,6 +23,7 @@ export const common = {
     workLog: 'Work Log',
     tickets: 'Tickets',
     more: 'More',
+    moreWithUnread: 'More, %{count} unread',
   },
   industries: {
     construction: 'Construction',
@@ -61,6 +62,7 @@ export const common = {
     contact_details_detected: 'Remove contact details.',
     account_suspended: 'Your account is suspended. You can read, but not write.',
     unauthorized: 'Please sign in again.',
+    session_revoked: 'This account was signed in on another phone. Please sign in again.',
     forbidden: "You don't have permission to do this.",
     not_found: 'This was deleted or no longer exists.',
     rate_limited: "You've reached the limit for now. Please try again later.",

@@ -1,3 +1,78 @@
 import type { auth as english } from '../en/auth';
 
-export const auth: typeof english = {};
+export const auth: typeof english = {
+  tagline: '가기 전엔 현장 후기,\n다녀와선 일당 기록',
+  next: '다음',
+  signUp: '가입하기',
+  hasAccount: '이미 계정이 있어요',
+  browse: '가입 없이 둘러보기',
+  needsConnection: '인터넷이 끊겼어요. 연결한 뒤에 계속할 수 있어요.',
+  prompt: {
+    title: '로그인이 필요해요',
+    message: '닉네임만 정하면 돼요. 이름이나 전화번호는 묻지 않아요.',
+    action: '가입 또는 로그인',
+  },
+  age: {
+    label: '태어난 해',
+    hint: '나이 확인에만 쓰고, 다른 사람에게는 안 보여요.',
+    placeholder: '예: 1985',
+    formatError: '태어난 해를 1985처럼 네 자리로 적어 주세요.',
+    birthdayQuestion: '올해 생일이 지났나요?',
+    birthdayPassed: '지났어요',
+    birthdayUpcoming: '아직이에요',
+    birthdayError: '하나를 골라 주세요.',
+  },
+  terms: {
+    title: '시작하기 전에',
+    keyPoints: {
+      anonymous: '닉네임으로만 활동해요. 실명과 연락처는 받지 않아요.',
+      deviceOnly: '근무 기록과 사주 정보는 이 휴대폰에만 남아요.',
+      conduct: '직접 겪은 일을 써 주세요. 욕설, 광고, 개인정보는 가려져요.',
+      hiring: '하루품은 정보를 나누는 곳이에요. 채용의 책임은 당사자에게 있어요.',
+    },
+    termsOfService: '이용약관',
+    privacyPolicy: '개인정보 처리방침',
+    accept: '이용약관과 개인정보 처리방침에 동의해요',
+    acceptError: '동의해야 가입할 수 있어요.',
+  },
+  nickname: {
+    title: '닉네임을 정해 주세요',
+    message: '글과 댓글에 보이는 이름이에요. 실명이나 현장에서 불리는 별명은 피해 주세요.',
+    label: '닉네임',
+    hint: '글자, 숫자, 밑줄(_)로 2~12자',
+    available: '쓸 수 있는 닉네임이에요.',
+    lengthError: '2~12자로 적어 주세요.',
+    characterError: '띄어쓰기 없이 글자, 숫자, 밑줄(_)만 쓸 수 있어요.',
+    notAllowed: '쓸 수 없는 닉네임이에요. 운영자, 관리자 같은 말은 넣을 수 없어요.',
+    submit: '가입 완료',
+  },
+  recoveryCode: {
+    title: '복구 코드를 적어 두세요',
+    message: '휴대폰을 바꾸면 닉네임과 이 코드로 로그인해요.',
+    label: '복구 코드',
+    copy: '코드 복사',
+    warning:
+      '누구인지 묻지 않기 때문에 잃어버린 코드는 찾아 드릴 수 없어요. 휴대폰 말고 다른 곳에 적어 두고, 아무에게도 알려 주지 마세요.',
+    saved: '닉네임과 코드를 적어 뒀어요',
+    savedError: '코드를 적어 두고 체크해 주세요.',
+    start: '시작하기',
+  },
+  signIn: {
+    action: '로그인',
+    title: '다시 만나 반가워요',
+    message: '여기서 로그인하면 예전 휴대폰에서는 로그아웃돼요.',
+    recoveryCodeHint: '가입할 때 받은 16자리 코드예요.',
+    nicknameError: '닉네임을 적어 주세요.',
+    recoveryCodeError: '복구 코드를 적어 주세요.',
+  },
+  suspension: {
+    title: '이용이 정지됐어요',
+    titleUntil: '%{time}까지 이용이 정지됐어요',
+    message: '글 읽기와 근무 기록은 그대로 돼요. 글쓰기, 댓글, 좋아요, 출석 체크는 할 수 없어요.',
+  },
+  apiErrors: {
+    underage: '하루품은 만 14세부터 쓸 수 있어요.',
+    nickname_in_use: '이미 쓰고 있는 닉네임이에요.',
+    invalid_credentials: '닉네임과 복구 코드가 맞지 않아요. 둘 다 확인해 주세요.',
+  },
+};

@@ -25,6 +25,7 @@ export const common: typeof english = {
     workLog: '근무 기록',
     tickets: '행운권',
     more: '더보기',
+    moreWithUnread: '더보기, 안 읽은 알림 %{count}개',
   },
   industries: {
     construction: '건설',
@@ -63,6 +64,7 @@ export const common: typeof english = {
     contact_details_detected: '연락처를 지워 주세요.',
     account_suspended: '이용이 정지된 계정이에요. 읽기만 할 수 있어요.',
     unauthorized: '다시 로그인해 주세요.',
+    session_revoked: '다른 휴대폰에서 로그인했어요. 다시 로그인해 주세요.',
     forbidden: '권한이 없어요.',
     not_found: '삭제됐거나 없는 내용이에요.',
     rate_limited: '지금은 한도를 넘었어요. 나중에 다시 해 보세요.',
