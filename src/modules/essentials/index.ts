@@ -1,0 +1,1 @@
+export { type EssentialsRoutes, essentialsScreens } from './routes';

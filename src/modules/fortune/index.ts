@@ -1,0 +1,2 @@
+export { type FortuneRoutes, fortuneScreens } from './routes';
+export const startFortuneListeners = (): void => undefined;

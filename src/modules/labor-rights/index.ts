@@ -1,0 +1,1 @@
+export { type LaborRightsRoutes, laborRightsScreens } from './routes';

@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from '@/lib/navigation';
+
+export type LaborRightsRoutes = Record<never, undefined>;
+
+export const laborRightsScreens: ScreenRegistry<LaborRightsRoutes> = {};

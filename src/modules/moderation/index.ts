@@ -1,0 +1,1 @@
+export { type ModerationRoutes, moderationScreens } from './routes';

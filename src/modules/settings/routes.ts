@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from '@/lib/navigation';
+
+export type SettingsRoutes = Record<never, undefined>;
+
+export const settingsScreens: ScreenRegistry<SettingsRoutes> = {};

@@ -1,0 +1,1 @@
+export { type SitesRoutes, sitesScreens } from './routes';

@@ -1,0 +1,2 @@
+export { type TicketsRoutes, ticketsScreens } from './routes';
+export const TicketsScreen = (): null => null;
