@@ -1,0 +1,5 @@
+import type { FakeModule } from './types';
+
+export function createFakeNotifications(): FakeModule<null> {
+  return { data: null, routes: {} };
+}

@@ -1,0 +1,5 @@
+import type { FakeModule } from './types';
+
+export function createFakeSites(): FakeModule<null> {
+  return { data: null, routes: {} };
+}
