@@ -1,22 +1,41 @@
 """The statements with which a sync writes listings."""
 
+import json
 from collections.abc import Collection, Sequence
 from datetime import timedelta
 from itertools import chain
 from typing import Any
+from uuid import uuid4
 
-from sqlalchemy import Row, SQLColumnExpression, delete, exists, func, tuple_, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import (
+    JSON,
+    Row,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    cast,
+    delete,
+    exists,
+    func,
+    literal,
+    literal_column,
+    select,
+    tuple_,
+    update,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
 from sqlalchemy.orm import aliased
 
 from harupum.core.extensions import db
 from harupum.core.korea_time import get_korea_today
+from harupum.core.models import Base
 from harupum.jobs.models import JobListing, JobListingRegion
 from harupum.jobs.sources.base import JobProvider
 from harupum.regions.catalog import list_enclosing_codes
 
-# No listing is loaded in the session, and rows with different NULL columns share one statement.
-_BULK_OPTIONS = {"synchronize_session": False, "render_nulls": True}
+# The default would fetch the id of every affected row, although no listing is in the session.
+_BULK_OPTIONS = {"synchronize_session": False}
 
 
 def upsert_listings(
@@ -29,14 +48,14 @@ def upsert_listings(
     if not listing_values:
         return 0
     rows = [
-        values | {"provider": provider, "last_seen_run_number": run_number}
+        values | {"id": uuid4(), "provider": provider, "last_seen_run_number": run_number}
         for values in listing_values
     ]
-    insertion = insert(JobListing)
+    insertion = _build_bulk_insert(JobListing, rows)
     statement = insertion.on_conflict_do_update(
         index_elements=[JobListing.provider, JobListing.source_id],
-        set_={column_name: insertion.excluded[column_name] for column_name in rows[0]},
-        where=JobListing.last_seen_run_number < insertion.excluded.last_seen_run_number,
+        set_={name: insertion.excluded[name] for name in rows[0] if name != "id"},
+        where=JobListing.last_seen_run_number < run_number,
     ).returning(
         JobListing.id,
         JobListing.region_codes,
@@ -45,7 +64,7 @@ def upsert_listings(
         JobListing.posted_on,
         JobListing.duplicate_key,
     )
-    listings = db.session.execute(statement, rows, execution_options=_BULK_OPTIONS).all()
+    listings = db.session.execute(statement).all()
     _replace_listing_regions(listings)
     mark_duplicates({listing.duplicate_key for listing in listings})
     return len(listings)
@@ -57,7 +76,7 @@ def expire_listings(provider: JobProvider, run_number: int, source_ids: Sequence
         update(JobListing)
         .where(
             JobListing.provider == provider,
-            JobListing.source_id.in_(source_ids),
+            JobListing.source_id == any_(literal(list(source_ids), ARRAY(Text))),
             JobListing.last_seen_run_number < run_number,
         )
         .values(expires_on=get_korea_today() - timedelta(days=1), last_seen_run_number=run_number)
@@ -100,7 +119,9 @@ def mark_duplicates(duplicate_keys: Collection[str] | None = None) -> None:
         .values(is_duplicate=~JobListing.is_duplicate)
     )
     if duplicate_keys is not None:
-        statement = statement.where(JobListing.duplicate_key.in_(duplicate_keys))
+        statement = statement.where(
+            JobListing.duplicate_key == any_(literal(list(duplicate_keys), ARRAY(Text)))
+        )
     db.session.execute(statement, execution_options=_BULK_OPTIONS)
 
 
@@ -116,8 +137,8 @@ def _build_precedence(listing: type[JobListing]) -> SQLColumnExpression[Any]:
 
 
 def _replace_listing_regions(listings: Sequence[Row[*tuple[Any, ...]]]) -> None:
-    listing_ids = [listing.id for listing in listings]
-    deletion = delete(JobListingRegion).where(JobListingRegion.listing_id.in_(listing_ids))
+    listing_ids = literal([listing.id for listing in listings], ARRAY(Uuid))
+    deletion = delete(JobListingRegion).where(JobListingRegion.listing_id == any_(listing_ids))
     db.session.execute(deletion, execution_options=_BULK_OPTIONS)
     rows = [
         {
@@ -131,4 +152,14 @@ def _replace_listing_regions(listings: Sequence[Row[*tuple[Any, ...]]]) -> None:
         for region_code in set(chain.from_iterable(map(list_enclosing_codes, listing.region_codes)))
     ]
     if rows:
-        db.session.execute(insert(JobListingRegion), rows, execution_options=_BULK_OPTIONS)
+        db.session.execute(_build_bulk_insert(JobListingRegion, rows))
+
+
+def _build_bulk_insert(model: type[Base], rows: Sequence[dict[str, Any]]) -> Insert:
+    """Pass `rows` as one JSON parameter; thousands of parameters are slow to bind and to parse."""
+    column_names = list(rows[0])
+    records = func.json_populate_recordset(
+        literal_column(f"NULL::{model.__tablename__}"),
+        cast(literal(json.dumps(rows, default=str)), JSON),
+    ).table_valued(*column_names)
+    return insert(model).from_select(column_names, select(records))
