@@ -1,11 +1,33 @@
 import { baseApi as api } from './baseApi';
-export const addTagTypes = ['accounts', 'tickets', 'service'] as const;
+export const addTagTypes = [
+  'alertPrefs',
+  'accounts',
+  'tickets',
+  'comments',
+  'draws',
+  'service',
+  'images',
+  'incentives',
+  'jobs',
+  'posts',
+  'notifications',
+  'regions',
+  'sites',
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      getAlertPrefs: build.query<GetAlertPrefsApiResponse, GetAlertPrefsApiArg>({
+        query: () => ({ url: `/alert-prefs` }),
+        providesTags: ['alertPrefs'],
+      }),
+      updateAlertPrefs: build.mutation<UpdateAlertPrefsApiResponse, UpdateAlertPrefsApiArg>({
+        query: (queryArg) => ({ url: `/alert-prefs`, method: 'PUT', body: queryArg.alertPrefs }),
+        invalidatesTags: ['alertPrefs'],
+      }),
       loginMember: build.mutation<LoginMemberApiResponse, LoginMemberApiArg>({
         query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.loginInput }),
         invalidatesTags: ['accounts'],
@@ -40,9 +62,189 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['tickets'],
       }),
+      createComment: build.mutation<CreateCommentApiResponse, CreateCommentApiArg>({
+        query: (queryArg) => ({
+          url: `/comments`,
+          method: 'POST',
+          body: queryArg.commentCreate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['comments'],
+      }),
+      deleteComment: build.mutation<DeleteCommentApiResponse, DeleteCommentApiArg>({
+        query: (queryArg) => ({
+          url: `/comments/${encodeURIComponent(String(queryArg.commentId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['comments'],
+      }),
+      getDrawOperations: build.query<GetDrawOperationsApiResponse, GetDrawOperationsApiArg>({
+        query: () => ({ url: `/draw-operations` }),
+        providesTags: ['draws'],
+      }),
+      listDraws: build.query<ListDrawsApiResponse, ListDrawsApiArg>({
+        query: (queryArg) => ({
+          url: `/draws`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['draws'],
+      }),
+      getCurrentDraw: build.query<GetCurrentDrawApiResponse, GetCurrentDrawApiArg>({
+        query: () => ({ url: `/draws/current` }),
+        providesTags: ['draws'],
+      }),
+      getDraw: build.query<GetDrawApiResponse, GetDrawApiArg>({
+        query: (queryArg) => ({ url: `/draws/${encodeURIComponent(String(queryArg.weekId))}` }),
+        providesTags: ['draws'],
+      }),
+      listDrawEntries: build.query<ListDrawEntriesApiResponse, ListDrawEntriesApiArg>({
+        query: (queryArg) => ({
+          url: `/draws/${encodeURIComponent(String(queryArg.weekId))}/entries`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['draws'],
+      }),
+      downloadDrawEntries: build.query<DownloadDrawEntriesApiResponse, DownloadDrawEntriesApiArg>({
+        query: (queryArg) => ({
+          url: `/draws/${encodeURIComponent(String(queryArg.weekId))}/entries.txt`,
+        }),
+        providesTags: ['draws'],
+      }),
+      retryDrawFetch: build.mutation<RetryDrawFetchApiResponse, RetryDrawFetchApiArg>({
+        query: (queryArg) => ({
+          url: `/draws/${encodeURIComponent(String(queryArg.weekId))}/fetch`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['draws'],
+      }),
+      setDrawPrize: build.mutation<SetDrawPrizeApiResponse, SetDrawPrizeApiArg>({
+        query: (queryArg) => ({
+          url: `/draws/${encodeURIComponent(String(queryArg.weekId))}/prize`,
+          method: 'PUT',
+          body: queryArg.drawPrizeInput,
+        }),
+        invalidatesTags: ['draws'],
+      }),
+      enterDrawResult: build.mutation<EnterDrawResultApiResponse, EnterDrawResultApiArg>({
+        query: (queryArg) => ({
+          url: `/draws/${encodeURIComponent(String(queryArg.weekId))}/result`,
+          method: 'PUT',
+          body: queryArg.lotteryResultInput,
+        }),
+        invalidatesTags: ['draws'],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ['service'],
+      }),
+      uploadImage: build.mutation<UploadImageApiResponse, UploadImageApiArg>({
+        query: (queryArg) => ({
+          url: `/images`,
+          method: 'POST',
+          body: queryArg.imageUpload,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['images'],
+      }),
+      getImage: build.query<GetImageApiResponse, GetImageApiArg>({
+        query: (queryArg) => ({
+          url: `/images/${encodeURIComponent(String(queryArg.fileName))}`,
+          params: {
+            size: queryArg.size,
+          },
+        }),
+        providesTags: ['images'],
+      }),
+      listIncentives: build.query<ListIncentivesApiResponse, ListIncentivesApiArg>({
+        query: (queryArg) => ({
+          url: `/incentives`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['incentives'],
+      }),
+      publishIncentive: build.mutation<PublishIncentiveApiResponse, PublishIncentiveApiArg>({
+        query: (queryArg) => ({
+          url: `/incentives`,
+          method: 'POST',
+          body: queryArg.incentiveNoticeInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['incentives'],
+      }),
+      listIncentiveHistory: build.query<
+        ListIncentiveHistoryApiResponse,
+        ListIncentiveHistoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/incentives/history`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['incentives'],
+      }),
+      getIncentiveReach: build.query<GetIncentiveReachApiResponse, GetIncentiveReachApiArg>({
+        query: (queryArg) => ({
+          url: `/incentives/reach`,
+          params: {
+            region: queryArg.region,
+            amountWon: queryArg.amountWon,
+          },
+        }),
+        providesTags: ['incentives'],
+      }),
+      withdrawIncentive: build.mutation<WithdrawIncentiveApiResponse, WithdrawIncentiveApiArg>({
+        query: (queryArg) => ({
+          url: `/incentives/${encodeURIComponent(String(queryArg.noticeId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['incentives'],
+      }),
+      getIncentive: build.query<GetIncentiveApiResponse, GetIncentiveApiArg>({
+        query: (queryArg) => ({
+          url: `/incentives/${encodeURIComponent(String(queryArg.noticeId))}`,
+        }),
+        providesTags: ['incentives'],
+      }),
+      listJobSources: build.query<ListJobSourcesApiResponse, ListJobSourcesApiArg>({
+        query: () => ({ url: `/job-sources` }),
+        providesTags: ['jobs'],
+      }),
+      listJobs: build.query<ListJobsApiResponse, ListJobsApiArg>({
+        query: (queryArg) => ({
+          url: `/jobs`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            industry: queryArg.industry,
+            payPeriod: queryArg.payPeriod,
+            region: queryArg.region,
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ['jobs'],
+      }),
+      getJob: build.query<GetJobApiResponse, GetJobApiArg>({
+        query: (queryArg) => ({ url: `/jobs/${encodeURIComponent(String(queryArg.jobId))}` }),
+        providesTags: ['jobs'],
       }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
@@ -52,18 +254,231 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.nicknameInput }),
         invalidatesTags: ['accounts'],
       }),
+      listMyPosts: build.query<ListMyPostsApiResponse, ListMyPostsApiArg>({
+        query: (queryArg) => ({
+          url: `/me/posts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['posts'],
+      }),
+      listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['notifications'],
+      }),
+      markNotificationsDelivered: build.mutation<
+        MarkNotificationsDeliveredApiResponse,
+        MarkNotificationsDeliveredApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/delivered`,
+          method: 'POST',
+          body: queryArg.deliveryReceipt,
+        }),
+        invalidatesTags: ['notifications'],
+      }),
+      listPendingNotifications: build.query<
+        ListPendingNotificationsApiResponse,
+        ListPendingNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/pending`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['notifications'],
+      }),
+      markAllNotificationsRead: build.mutation<
+        MarkAllNotificationsReadApiResponse,
+        MarkAllNotificationsReadApiArg
+      >({
+        query: () => ({ url: `/notifications/read`, method: 'PUT' }),
+        invalidatesTags: ['notifications'],
+      }),
+      getUnreadCount: build.query<GetUnreadCountApiResponse, GetUnreadCountApiArg>({
+        query: () => ({ url: `/notifications/unread-count` }),
+        providesTags: ['notifications'],
+      }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${encodeURIComponent(String(queryArg.notificationId))}/read`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['notifications'],
+      }),
       getOperatorInfo: build.query<GetOperatorInfoApiResponse, GetOperatorInfoApiArg>({
         query: () => ({ url: `/operator-info` }),
         providesTags: ['service'],
+      }),
+      listPosts: build.query<ListPostsApiResponse, ListPostsApiArg>({
+        query: (queryArg) => ({
+          url: `/posts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            board: queryArg.board,
+            siteId: queryArg.siteId,
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ['posts'],
+      }),
+      createPost: build.mutation<CreatePostApiResponse, CreatePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts`,
+          method: 'POST',
+          body: queryArg.postCreate,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      deletePost: build.mutation<DeletePostApiResponse, DeletePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      getPost: build.query<GetPostApiResponse, GetPostApiArg>({
+        query: (queryArg) => ({ url: `/posts/${encodeURIComponent(String(queryArg.postId))}` }),
+        providesTags: ['posts'],
+      }),
+      updatePost: build.mutation<UpdatePostApiResponse, UpdatePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}`,
+          method: 'PATCH',
+          body: queryArg.postUpdate,
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      listComments: build.query<ListCommentsApiResponse, ListCommentsApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/comments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['comments'],
+      }),
+      unlikePost: build.mutation<UnlikePostApiResponse, UnlikePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/like`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      likePost: build.mutation<LikePostApiResponse, LikePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/like`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['posts'],
+      }),
+      listPrizes: build.query<ListPrizesApiResponse, ListPrizesApiArg>({
+        query: (queryArg) => ({
+          url: `/prizes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            isClaimed: queryArg.isClaimed,
+          },
+        }),
+        providesTags: ['draws'],
+      }),
+      claimPrize: build.mutation<ClaimPrizeApiResponse, ClaimPrizeApiArg>({
+        query: (queryArg) => ({
+          url: `/prizes/${encodeURIComponent(String(queryArg.prizeId))}/claim`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['draws'],
+      }),
+      deletePushToken: build.mutation<DeletePushTokenApiResponse, DeletePushTokenApiArg>({
+        query: () => ({ url: `/push-token`, method: 'DELETE' }),
+        invalidatesTags: ['notifications'],
+      }),
+      registerPushToken: build.mutation<RegisterPushTokenApiResponse, RegisterPushTokenApiArg>({
+        query: (queryArg) => ({ url: `/push-token`, method: 'PUT', body: queryArg.pushToken }),
+        invalidatesTags: ['notifications'],
+      }),
+      listRegions: build.query<ListRegionsApiResponse, ListRegionsApiArg>({
+        query: () => ({ url: `/regions` }),
+        providesTags: ['regions'],
+      }),
+      listSites: build.query<ListSitesApiResponse, ListSitesApiArg>({
+        query: (queryArg) => ({
+          url: `/sites`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            company: queryArg.company,
+          },
+        }),
+        providesTags: ['sites'],
+      }),
+      getSite: build.query<GetSiteApiResponse, GetSiteApiArg>({
+        query: (queryArg) => ({ url: `/sites/${encodeURIComponent(String(queryArg.siteId))}` }),
+        providesTags: ['sites'],
+      }),
+      mergeSite: build.mutation<MergeSiteApiResponse, MergeSiteApiArg>({
+        query: (queryArg) => ({
+          url: `/sites/${encodeURIComponent(String(queryArg.siteId))}/merge`,
+          method: 'POST',
+          body: queryArg.siteMerge,
+        }),
+        invalidatesTags: ['sites'],
       }),
       getTicketWeek: build.query<GetTicketWeekApiResponse, GetTicketWeekApiArg>({
         query: () => ({ url: `/tickets/week` }),
         providesTags: ['tickets'],
       }),
+      clearVouchers: build.mutation<ClearVouchersApiResponse, ClearVouchersApiArg>({
+        query: (queryArg) => ({
+          url: `/vouchers`,
+          method: 'DELETE',
+          params: {
+            prize: queryArg.prize,
+          },
+        }),
+        invalidatesTags: ['draws'],
+      }),
+      addVouchers: build.mutation<AddVouchersApiResponse, AddVouchersApiArg>({
+        query: (queryArg) => ({
+          url: `/vouchers`,
+          method: 'POST',
+          body: queryArg.voucherInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['draws'],
+      }),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
+export type GetAlertPrefsApiResponse = /** status 200 OK */ AlertPrefs;
+export type GetAlertPrefsApiArg = void;
+export type UpdateAlertPrefsApiResponse = /** status 200 OK */ AlertPrefs;
+export type UpdateAlertPrefsApiArg = {
+  alertPrefs: AlertPrefs;
+};
 export type LoginMemberApiResponse = /** status 200 OK */ Credentials;
 export type LoginMemberApiArg = {
   loginInput: LoginInput;
@@ -81,18 +496,243 @@ export type CreateCheckinApiResponse = /** status 201 Created */ TicketWeek;
 export type CreateCheckinApiArg = {
   'Idempotency-Key'?: string;
 };
+export type CreateCommentApiResponse = /** status 201 Created */ CreatedComment;
+export type CreateCommentApiArg = {
+  'Idempotency-Key'?: string;
+  commentCreate: CommentCreate;
+};
+export type DeleteCommentApiResponse = unknown;
+export type DeleteCommentApiArg = {
+  commentId: string;
+};
+export type GetDrawOperationsApiResponse = /** status 200 OK */ DrawOperations;
+export type GetDrawOperationsApiArg = void;
+export type ListDrawsApiResponse = /** status 200 OK */ DrawPage;
+export type ListDrawsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetCurrentDrawApiResponse = /** status 200 OK */ Draw;
+export type GetCurrentDrawApiArg = void;
+export type GetDrawApiResponse = /** status 200 OK */ DrawDetail;
+export type GetDrawApiArg = {
+  weekId: string;
+};
+export type ListDrawEntriesApiResponse = /** status 200 OK */ DrawEntryPage;
+export type ListDrawEntriesApiArg = {
+  weekId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type DownloadDrawEntriesApiResponse = /** status 200 OK */ string;
+export type DownloadDrawEntriesApiArg = {
+  weekId: string;
+};
+export type RetryDrawFetchApiResponse = /** status 200 OK */ DrawFetchState;
+export type RetryDrawFetchApiArg = {
+  weekId: string;
+};
+export type SetDrawPrizeApiResponse = /** status 200 OK */ Draw;
+export type SetDrawPrizeApiArg = {
+  weekId: string;
+  drawPrizeInput: DrawPrizeInput;
+};
+export type EnterDrawResultApiResponse = /** status 200 OK */ Draw;
+export type EnterDrawResultApiArg = {
+  weekId: string;
+  lotteryResultInput: LotteryResultInput;
+};
 export type GetHealthApiResponse = /** status 200 OK */ Health;
 export type GetHealthApiArg = void;
+export type UploadImageApiResponse = /** status 201 Created */ UploadedImage;
+export type UploadImageApiArg = {
+  'Idempotency-Key'?: string;
+  imageUpload: ImageUpload;
+};
+export type GetImageApiResponse = /** status 200 OK */ Blob;
+export type GetImageApiArg = {
+  fileName: string;
+  size?: 'full' | 'thumbnail';
+};
+export type ListIncentivesApiResponse = /** status 200 OK */ IncentiveNoticePage;
+export type ListIncentivesApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type PublishIncentiveApiResponse = /** status 201 Created */ PublishedIncentive;
+export type PublishIncentiveApiArg = {
+  'Idempotency-Key'?: string;
+  incentiveNoticeInput: IncentiveNoticeInput;
+};
+export type ListIncentiveHistoryApiResponse = /** status 200 OK */ PublishedIncentivePage;
+export type ListIncentiveHistoryApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetIncentiveReachApiResponse = /** status 200 OK */ IncentiveReach;
+export type GetIncentiveReachApiArg = {
+  region: string;
+  amountWon: number;
+};
+export type WithdrawIncentiveApiResponse = unknown;
+export type WithdrawIncentiveApiArg = {
+  noticeId: string;
+};
+export type GetIncentiveApiResponse = /** status 200 OK */ IncentiveNotice;
+export type GetIncentiveApiArg = {
+  noticeId: string;
+};
+export type ListJobSourcesApiResponse = /** status 200 OK */ JobSourceStatusPage;
+export type ListJobSourcesApiArg = void;
+export type ListJobsApiResponse = /** status 200 OK */ JobPage;
+export type ListJobsApiArg = {
+  cursor?: string;
+  limit?: number;
+  industry?: 'construction' | 'logistics' | 'manufacturing' | 'delivery' | 'cleaning';
+  payPeriod?: 'hour' | 'day' | 'week' | 'month' | 'year';
+  region?: string;
+  lat?: number;
+  lng?: number;
+  q?: string;
+};
+export type GetJobApiResponse = /** status 200 OK */ Job;
+export type GetJobApiArg = {
+  jobId: string;
+};
 export type GetMeApiResponse = /** status 200 OK */ User;
 export type GetMeApiArg = void;
 export type UpdateMeApiResponse = /** status 200 OK */ User;
 export type UpdateMeApiArg = {
   nicknameInput: NicknameInput;
 };
+export type ListMyPostsApiResponse = /** status 200 OK */ PostSummaryPage;
+export type ListMyPostsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type ListNotificationsApiResponse = /** status 200 OK */ NotificationPage;
+export type ListNotificationsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type MarkNotificationsDeliveredApiResponse = unknown;
+export type MarkNotificationsDeliveredApiArg = {
+  deliveryReceipt: DeliveryReceipt;
+};
+export type ListPendingNotificationsApiResponse = /** status 200 OK */ NotificationPage;
+export type ListPendingNotificationsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = void;
+export type GetUnreadCountApiResponse = /** status 200 OK */ UnreadCount;
+export type GetUnreadCountApiArg = void;
+export type MarkNotificationReadApiResponse = unknown;
+export type MarkNotificationReadApiArg = {
+  notificationId: string;
+};
 export type GetOperatorInfoApiResponse = /** status 200 OK */ OperatorInfo;
 export type GetOperatorInfoApiArg = void;
+export type ListPostsApiResponse = /** status 200 OK */ PostSummaryPage;
+export type ListPostsApiArg = {
+  cursor?: string;
+  limit?: number;
+  board?: 'review' | 'free' | 'qna' | 'tip';
+  siteId?: string;
+  q?: string;
+};
+export type CreatePostApiResponse = /** status 201 Created */ CreatedPost;
+export type CreatePostApiArg = {
+  'Idempotency-Key'?: string;
+  postCreate: PostCreate;
+};
+export type DeletePostApiResponse = unknown;
+export type DeletePostApiArg = {
+  postId: string;
+};
+export type GetPostApiResponse = /** status 200 OK */ Post;
+export type GetPostApiArg = {
+  postId: string;
+};
+export type UpdatePostApiResponse = /** status 200 OK */ Post;
+export type UpdatePostApiArg = {
+  postId: string;
+  postUpdate: PostUpdate;
+};
+export type ListCommentsApiResponse = /** status 200 OK */ CommentPage;
+export type ListCommentsApiArg = {
+  postId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type UnlikePostApiResponse = /** status 200 OK */ LikeState;
+export type UnlikePostApiArg = {
+  postId: string;
+};
+export type LikePostApiResponse = /** status 200 OK */ LikeState;
+export type LikePostApiArg = {
+  postId: string;
+};
+export type ListPrizesApiResponse = /** status 200 OK */ PrizePage;
+export type ListPrizesApiArg = {
+  cursor?: string;
+  limit?: number;
+  isClaimed?: boolean;
+};
+export type ClaimPrizeApiResponse = /** status 200 OK */ Prize;
+export type ClaimPrizeApiArg = {
+  prizeId: string;
+};
+export type DeletePushTokenApiResponse = unknown;
+export type DeletePushTokenApiArg = void;
+export type RegisterPushTokenApiResponse = unknown;
+export type RegisterPushTokenApiArg = {
+  pushToken: PushToken;
+};
+export type ListRegionsApiResponse = /** status 200 OK */ RegionPage;
+export type ListRegionsApiArg = void;
+export type ListSitesApiResponse = /** status 200 OK */ SitePage;
+export type ListSitesApiArg = {
+  cursor?: string;
+  limit?: number;
+  q?: string;
+  company?: string;
+};
+export type GetSiteApiResponse = /** status 200 OK */ SiteDetail;
+export type GetSiteApiArg = {
+  siteId: string;
+};
+export type MergeSiteApiResponse = /** status 200 OK */ SiteDetail;
+export type MergeSiteApiArg = {
+  siteId: string;
+  siteMerge: SiteMerge;
+};
 export type GetTicketWeekApiResponse = /** status 200 OK */ TicketWeek;
 export type GetTicketWeekApiArg = void;
+export type ClearVouchersApiResponse = unknown;
+export type ClearVouchersApiArg = {
+  prize: string;
+};
+export type AddVouchersApiResponse = /** status 201 Created */ VoucherAddition;
+export type AddVouchersApiArg = {
+  'Idempotency-Key'?: string;
+  voucherInput: VoucherInput;
+};
+export type AlertPrefs = {
+  drawResults: boolean;
+  incentives: boolean;
+  minAmountWon?: number | null;
+  regions: string[];
+  replies: boolean;
+};
+export type ErrorResponse = {
+  code: string;
+  details?: {
+    [key: string]: string[];
+  };
+  message: string;
+};
 export type User = {
   createdAt: string;
   nickname: string;
@@ -104,13 +744,6 @@ export type Credentials = {
   accessToken: string;
   recoveryCode: string;
   user: User;
-};
-export type ErrorResponse = {
-  code: string;
-  details?: {
-    [key: string]: string[];
-  };
-  message: string;
 };
 export type LoginInput = {
   nickname: string;
@@ -139,20 +772,507 @@ export type TicketWeek = {
   today: string;
   weekId: string;
 };
+export type CreatedComment = {
+  /** Null after account deletion. */
+  authorNickname: string | null;
+  body: string;
+  createdAt: string;
+  hiddenReason:
+    ('reports' | 'spam' | 'abuse' | 'personalInfo' | 'takedown' | 'other' | null) | null;
+  id: string;
+  isAuthor: boolean;
+  postId: string;
+  status: 'visible' | 'hidden' | 'deleted';
+  ticketsEarned: number;
+};
+export type CommentCreate = {
+  body: string;
+  postId: string;
+};
+export type DrawWinner = {
+  isAwarded: boolean;
+  nickname: string | null;
+  ticketId: string;
+  ticketIndex: number;
+};
+export type DrawFetchState = {
+  bonus: number | null;
+  closedAt: string | null;
+  closesAt: string;
+  entriesHash: string | null;
+  isEnteredByOperator: boolean;
+  lastFetchAt: string | null;
+  lastFetchError: string | null;
+  lotteryRound: number;
+  prize: string;
+  prizeCount: number;
+  status: 'open' | 'closed' | 'settled';
+  ticketCount: number | null;
+  weekId: string;
+  winners: DrawWinner[];
+  winningNumbers: number[] | null;
+};
+export type Draw = {
+  bonus: number | null;
+  closedAt: string | null;
+  closesAt: string;
+  entriesHash: string | null;
+  isEnteredByOperator: boolean;
+  lotteryRound: number;
+  prize: string;
+  prizeCount: number;
+  status: 'open' | 'closed' | 'settled';
+  ticketCount: number | null;
+  weekId: string;
+  winners: DrawWinner[];
+  winningNumbers: number[] | null;
+};
+export type VoucherStock = {
+  availableCount: number;
+  prize: string;
+  shortageCount: number;
+  upcomingWinnerCount: number;
+  waitingWinnerCount: number;
+};
+export type DrawOperations = {
+  closedDraws: DrawFetchState[];
+  currentDraw: Draw;
+  voucherStocks: VoucherStock[];
+};
+export type DrawPage = {
+  items: Draw[];
+  nextCursor: string | null;
+};
+export type DrawDetail = {
+  bonus: number | null;
+  closedAt: string | null;
+  closesAt: string;
+  entriesHash: string | null;
+  isEnteredByOperator: boolean;
+  lotteryRound: number;
+  myTicketIndices: number[];
+  prize: string;
+  prizeCount: number;
+  status: 'open' | 'closed' | 'settled';
+  ticketCount: number | null;
+  weekId: string;
+  winners: DrawWinner[];
+  winningNumbers: number[] | null;
+};
+export type DrawEntry = {
+  ticketId: string;
+  ticketIndex: number;
+};
+export type DrawEntryPage = {
+  items: DrawEntry[];
+  nextCursor: string | null;
+};
+export type DrawPrizeInput = {
+  prize: string;
+  prizeCount: number;
+};
+export type LotteryResultInput = {
+  bonus: number;
+  winningNumbers: number[];
+};
 export type Health = {
   status: string;
 };
+export type UploadedImage = {
+  id: string;
+  url: string;
+};
+export type ImageUpload = {
+  file: Blob;
+};
+export type IncentiveNotice = {
+  amountWon: number;
+  createdAt: string;
+  id: string;
+  industry: 'construction' | 'logistics' | 'manufacturing' | 'delivery' | 'cleaning';
+  region: string;
+  site: string;
+  status: 'valid' | 'expired' | 'withdrawn';
+  validDate: string;
+};
+export type IncentiveNoticePage = {
+  items: IncentiveNotice[];
+  nextCursor: string | null;
+};
+export type PublishedIncentive = {
+  amountWon: number;
+  createdAt: string;
+  id: string;
+  industry: 'construction' | 'logistics' | 'manufacturing' | 'delivery' | 'cleaning';
+  recipientCount: number | null;
+  region: string;
+  site: string;
+  status: 'valid' | 'expired' | 'withdrawn';
+  validDate: string;
+};
+export type IncentiveNoticeInput = {
+  amountWon: number;
+  industry: 'construction' | 'logistics' | 'manufacturing' | 'delivery' | 'cleaning';
+  region: string;
+  site: string;
+  validDate: string;
+};
+export type PublishedIncentivePage = {
+  items: PublishedIncentive[];
+  nextCursor: string | null;
+};
+export type IncentiveReach = {
+  memberCount: number;
+};
+export type JobSourceRun = {
+  consecutiveFailureCount: number;
+  droppedCount: number;
+  error: string | null;
+  lastSuccessAt: string | null;
+  malformedCount: number;
+  startedAt: string;
+  storedCount: number;
+};
+export type JobSourceStatus = {
+  isEnabled: boolean;
+  lastRun: (object | null) | JobSourceRun;
+  provider: 'work24' | 'saramin' | 'jobaba';
+};
+export type JobSourceStatusPage = {
+  items: JobSourceStatus[];
+  nextCursor: string | null;
+};
+export type Region = {
+  code: string;
+  fullName: string;
+  fullNameEn: string;
+  name: string;
+  nameEn: string;
+  parentCode: string | null;
+};
+export type Job = {
+  career: string | null;
+  closesAt: string | null;
+  company: string;
+  /** From the requested point to the centre of the first region. */
+  distanceKm: number | null;
+  education: string | null;
+  employmentType: string | null;
+  id: string;
+  industry: 'construction' | 'logistics' | 'manufacturing' | 'delivery' | 'cleaning';
+  lat: number | null;
+  lng: number | null;
+  payMaxWon: number | null;
+  payMinWon: number | null;
+  payPeriod: ('hour' | 'day' | 'week' | 'month' | 'year' | null) | null;
+  payText: string;
+  postedAt: string;
+  provider: 'work24' | 'saramin' | 'jobaba';
+  /** Korean names of `regions`. */
+  region: string;
+  regions: Region[];
+  source: 'publicService' | 'other';
+  sourceId: string;
+  title: string;
+  url: string;
+  workSchedule: string | null;
+};
+export type JobPage = {
+  items: Job[];
+  nextCursor: string | null;
+};
 export type NicknameInput = {
   nickname: string;
+};
+export type PostSummary = {
+  /** Null after account deletion. */
+  authorNickname: string | null;
+  board: 'review' | 'free' | 'qna' | 'tip';
+  commentCount: number;
+  createdAt: string;
+  excerpt: string;
+  hiddenReason:
+    ('reports' | 'spam' | 'abuse' | 'personalInfo' | 'takedown' | 'other' | null) | null;
+  id: string;
+  /** Paths relative to the API's base URL. */
+  imageUrls: string[];
+  industry:
+    ('construction' | 'logistics' | 'manufacturing' | 'delivery' | 'cleaning' | null) | null;
+  isAuthor: boolean;
+  isLiked: boolean;
+  likeCount: number;
+  rating: number | null;
+  siteId: string | null;
+  siteName: string | null;
+  status: 'visible' | 'hidden' | 'deleted';
+  title: string;
+};
+export type PostSummaryPage = {
+  items: PostSummary[];
+  nextCursor: string | null;
+};
+export type DrawResultDetails = {
+  isWinner: boolean;
+  weekId: string;
+};
+export type IncentiveDetails = {
+  amountWon: number;
+  noticeId: string;
+  site: string;
+  validDate: string;
+};
+export type ModerationDetails = {
+  outcome:
+    | 'postHidden'
+    | 'postRestored'
+    | 'commentHidden'
+    | 'commentRestored'
+    | 'suspended'
+    | 'suspensionLifted';
+  postId: string | null;
+};
+export type ReplyDetails = {
+  postId: string;
+};
+export type Notification = {
+  actorNickname: string | null;
+  createdAt: string;
+  drawResult: (object | null) | DrawResultDetails;
+  id: string;
+  incentive: (object | null) | IncentiveDetails;
+  isExpired: boolean;
+  isRead: boolean;
+  moderation: (object | null) | ModerationDetails;
+  reply: (object | null) | ReplyDetails;
+  type: 'incentive' | 'reply' | 'moderation' | 'drawResult';
+};
+export type NotificationPage = {
+  items: Notification[];
+  nextCursor: string | null;
+};
+export type DeliveryReceipt = {
+  notificationIds: string[];
+};
+export type UnreadCount = {
+  unreadCount: number;
 };
 export type OperatorInfo = {
   contact: string | null;
   filingNumber: string | null;
   name: string | null;
 };
+export type CreatedPost = {
+  /** Null after account deletion. */
+  authorNickname: string | null;
+  board: 'review' | 'free' | 'qna' | 'tip';
+  body: string;
+  breaksKept: boolean | null;
+  commentCount: number;
+  createdAt: string;
+  hiddenReason:
+    ('reports' | 'spam' | 'abuse' | 'personalInfo' | 'takedown' | 'other' | null) | null;
+  id: string;
+  /** For the author only, in the order of imageUrls. */
+  imageIds?: string[];
+  /** Paths relative to the API's base URL. */
+  imageUrls: string[];
+  industry:
+    ('construction' | 'logistics' | 'manufacturing' | 'delivery' | 'cleaning' | null) | null;
+  isAuthor: boolean;
+  isEdited: boolean;
+  isLiked: boolean;
+  likeCount: number;
+  mealProvided: boolean | null;
+  paidOnTime: boolean | null;
+  /** For the author only. */
+  payWon?: number | null;
+  rating: number | null;
+  safetyGearProvided: boolean | null;
+  shuttleProvided: boolean | null;
+  siteId: string | null;
+  siteName: string | null;
+  status: 'visible' | 'hidden' | 'deleted';
+  ticketsEarned: number;
+  title: string;
+  updatedAt: string;
+};
+export type PostCreate = {
+  board: 'review' | 'free' | 'qna' | 'tip';
+  body: string;
+  breaksKept?: boolean | null;
+  imageIds?: string[];
+  industry?:
+    ('construction' | 'logistics' | 'manufacturing' | 'delivery' | 'cleaning' | null) | null;
+  mealProvided?: boolean | null;
+  paidOnTime?: boolean | null;
+  payWon?: number | null;
+  rating?: number | null;
+  safetyGearProvided?: boolean | null;
+  shuttleProvided?: boolean | null;
+  siteName?: string | null;
+  title: string;
+};
+export type Post = {
+  /** Null after account deletion. */
+  authorNickname: string | null;
+  board: 'review' | 'free' | 'qna' | 'tip';
+  body: string;
+  breaksKept: boolean | null;
+  commentCount: number;
+  createdAt: string;
+  hiddenReason:
+    ('reports' | 'spam' | 'abuse' | 'personalInfo' | 'takedown' | 'other' | null) | null;
+  id: string;
+  /** For the author only, in the order of imageUrls. */
+  imageIds?: string[];
+  /** Paths relative to the API's base URL. */
+  imageUrls: string[];
+  industry:
+    ('construction' | 'logistics' | 'manufacturing' | 'delivery' | 'cleaning' | null) | null;
+  isAuthor: boolean;
+  isEdited: boolean;
+  isLiked: boolean;
+  likeCount: number;
+  mealProvided: boolean | null;
+  paidOnTime: boolean | null;
+  /** For the author only. */
+  payWon?: number | null;
+  rating: number | null;
+  safetyGearProvided: boolean | null;
+  shuttleProvided: boolean | null;
+  siteId: string | null;
+  siteName: string | null;
+  status: 'visible' | 'hidden' | 'deleted';
+  title: string;
+  updatedAt: string;
+};
+export type PostUpdate = {
+  body?: string;
+  breaksKept?: boolean | null;
+  imageIds?: string[];
+  industry?:
+    ('construction' | 'logistics' | 'manufacturing' | 'delivery' | 'cleaning' | null) | null;
+  mealProvided?: boolean | null;
+  paidOnTime?: boolean | null;
+  payWon?: number | null;
+  rating?: number | null;
+  safetyGearProvided?: boolean | null;
+  shuttleProvided?: boolean | null;
+  siteName?: string | null;
+  title?: string;
+};
+export type Comment = {
+  /** Null after account deletion. */
+  authorNickname: string | null;
+  body: string;
+  createdAt: string;
+  hiddenReason:
+    ('reports' | 'spam' | 'abuse' | 'personalInfo' | 'takedown' | 'other' | null) | null;
+  id: string;
+  isAuthor: boolean;
+  postId: string;
+  status: 'visible' | 'hidden' | 'deleted';
+};
+export type CommentPage = {
+  items: Comment[];
+  nextCursor: string | null;
+};
+export type LikeState = {
+  isLiked: boolean;
+  likeCount: number;
+};
+export type Prize = {
+  claimedAt: string | null;
+  closesAt: string;
+  id: string;
+  prize: string;
+  status: 'awaitingVoucher' | 'ready' | 'claimed';
+  voucherCode: string | null;
+  weekId: string;
+};
+export type PrizePage = {
+  items: Prize[];
+  nextCursor: string | null;
+};
+export type PushToken = {
+  token: string;
+};
+export type RegionPage = {
+  items: Region[];
+  nextCursor: string | null;
+};
+export type Site = {
+  averageRating: number | null;
+  id: string;
+  name: string;
+  /** Counts each member's latest review once. */
+  reviewCount: number;
+};
+export type SitePage = {
+  items: Site[];
+  nextCursor: string | null;
+};
+export type AnswerTally = {
+  totalCount: number;
+  yesCount: number;
+};
+export type SiteAnswers = {
+  breaksKept: AnswerTally;
+  mealProvided: AnswerTally;
+  paidOnTime: AnswerTally;
+  safetyGearProvided: AnswerTally;
+  shuttleProvided: AnswerTally;
+};
+export type SiteDetail = {
+  answers: SiteAnswers;
+  averageRating: number | null;
+  id: string;
+  latestReviewAt: string | null;
+  /** Rounded to 10,000 won; null until five members have given one. */
+  medianPayWon: number | null;
+  name: string;
+  /** Member counts for the ratings 1 to 5, in that order. */
+  ratingCounts: number[];
+  /** Counts each member's latest review once. */
+  reviewCount: number;
+};
+export type SiteMerge = {
+  targetSiteId: string;
+};
+export type VoucherAddition = {
+  addedCount: number;
+  duplicateCount: number;
+};
+export type VoucherInput = {
+  codes: string[];
+  prize?: string;
+};
 export const {
+  useUpdateAlertPrefsMutation,
   useLoginMemberMutation,
   useRegisterMemberMutation,
   useCreateCheckinMutation,
+  useCreateCommentMutation,
+  useDeleteCommentMutation,
+  useRetryDrawFetchMutation,
+  useSetDrawPrizeMutation,
+  useEnterDrawResultMutation,
+  useUploadImageMutation,
+  usePublishIncentiveMutation,
+  useWithdrawIncentiveMutation,
   useUpdateMeMutation,
+  useMarkNotificationsDeliveredMutation,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationReadMutation,
+  useCreatePostMutation,
+  useDeletePostMutation,
+  useUpdatePostMutation,
+  useUnlikePostMutation,
+  useLikePostMutation,
+  useClaimPrizeMutation,
+  useDeletePushTokenMutation,
+  useRegisterPushTokenMutation,
+  useMergeSiteMutation,
+  useClearVouchersMutation,
+  useAddVouchersMutation,
 } = injectedRtkApi;

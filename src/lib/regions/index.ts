@@ -1,0 +1,2 @@
+export { getFullRegionName, getShortRegionName } from './regionNames';
+export { useRegionNames, useRegions } from './useRegions';
