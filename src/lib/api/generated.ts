@@ -2,16 +2,21 @@ import { baseApi as api } from './baseApi';
 export const addTagTypes = [
   'alertPrefs',
   'accounts',
+  'blocks',
   'tickets',
   'comments',
   'draws',
+  'essentials',
   'service',
   'images',
   'incentives',
   'jobs',
+  'accountDeletion',
   'posts',
+  'moderation',
   'notifications',
   'regions',
+  'reports',
   'sites',
 ] as const;
 const injectedRtkApi = api
@@ -51,6 +56,34 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ['accounts'],
+      }),
+      listBlocks: build.query<ListBlocksApiResponse, ListBlocksApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['blocks'],
+      }),
+      createBlock: build.mutation<CreateBlockApiResponse, CreateBlockApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks`,
+          method: 'POST',
+          body: queryArg.blockInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['blocks'],
+      }),
+      deleteBlock: build.mutation<DeleteBlockApiResponse, DeleteBlockApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks/${encodeURIComponent(String(queryArg.blockId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['blocks'],
       }),
       createCheckin: build.mutation<CreateCheckinApiResponse, CreateCheckinApiArg>({
         query: (queryArg) => ({
@@ -140,6 +173,57 @@ const injectedRtkApi = api
           body: queryArg.lotteryResultInput,
         }),
         invalidatesTags: ['draws'],
+      }),
+      listEssentials: build.query<ListEssentialsApiResponse, ListEssentialsApiArg>({
+        query: (queryArg) => ({
+          url: `/essentials`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            category: queryArg.category,
+          },
+        }),
+        providesTags: ['essentials'],
+      }),
+      createEssential: build.mutation<CreateEssentialApiResponse, CreateEssentialApiArg>({
+        query: (queryArg) => ({
+          url: `/essentials`,
+          method: 'POST',
+          body: queryArg.essentialInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['essentials'],
+      }),
+      getEssentialImage: build.query<GetEssentialImageApiResponse, GetEssentialImageApiArg>({
+        query: (queryArg) => ({
+          url: `/essentials/images/${encodeURIComponent(String(queryArg.fileName))}`,
+        }),
+        providesTags: ['essentials'],
+      }),
+      deleteEssential: build.mutation<DeleteEssentialApiResponse, DeleteEssentialApiArg>({
+        query: (queryArg) => ({
+          url: `/essentials/${encodeURIComponent(String(queryArg.itemId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['essentials'],
+      }),
+      updateEssential: build.mutation<UpdateEssentialApiResponse, UpdateEssentialApiArg>({
+        query: (queryArg) => ({
+          url: `/essentials/${encodeURIComponent(String(queryArg.itemId))}`,
+          method: 'PUT',
+          body: queryArg.essentialUpdate,
+        }),
+        invalidatesTags: ['essentials'],
+      }),
+      moveEssential: build.mutation<MoveEssentialApiResponse, MoveEssentialApiArg>({
+        query: (queryArg) => ({
+          url: `/essentials/${encodeURIComponent(String(queryArg.itemId))}/position`,
+          method: 'PUT',
+          body: queryArg.essentialPosition,
+        }),
+        invalidatesTags: ['essentials'],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -246,6 +330,16 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/jobs/${encodeURIComponent(String(queryArg.jobId))}` }),
         providesTags: ['jobs'],
       }),
+      deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: 'DELETE',
+          params: {
+            deletePosts: queryArg.deletePosts,
+          },
+        }),
+        invalidatesTags: ['accountDeletion'],
+      }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ['accounts'],
@@ -263,6 +357,91 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['posts'],
+      }),
+      listAuditEntries: build.query<ListAuditEntriesApiResponse, ListAuditEntriesApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/audit-log`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['moderation'],
+      }),
+      listModerationCases: build.query<ListModerationCasesApiResponse, ListModerationCasesApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/cases`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ['moderation'],
+      }),
+      dismissReports: build.mutation<DismissReportsApiResponse, DismissReportsApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/dismiss`,
+          method: 'POST',
+          body: queryArg.targetInput,
+        }),
+        invalidatesTags: ['moderation'],
+      }),
+      hideContent: build.mutation<HideContentApiResponse, HideContentApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/hide`,
+          method: 'POST',
+          body: queryArg.hideInput,
+        }),
+        invalidatesTags: ['moderation'],
+      }),
+      keepContentHidden: build.mutation<KeepContentHiddenApiResponse, KeepContentHiddenApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/keep-hidden`,
+          method: 'POST',
+          body: queryArg.targetInput,
+        }),
+        invalidatesTags: ['moderation'],
+      }),
+      restoreContent: build.mutation<RestoreContentApiResponse, RestoreContentApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/restore`,
+          method: 'POST',
+          body: queryArg.targetInput,
+        }),
+        invalidatesTags: ['moderation'],
+      }),
+      getModerationSummary: build.query<
+        GetModerationSummaryApiResponse,
+        GetModerationSummaryApiArg
+      >({
+        query: () => ({ url: `/moderation/summary` }),
+        providesTags: ['moderation'],
+      }),
+      listSuspensions: build.query<ListSuspensionsApiResponse, ListSuspensionsApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/suspensions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['moderation'],
+      }),
+      createSuspension: build.mutation<CreateSuspensionApiResponse, CreateSuspensionApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/suspensions`,
+          method: 'POST',
+          body: queryArg.suspensionInput,
+        }),
+        invalidatesTags: ['moderation'],
+      }),
+      deleteSuspension: build.mutation<DeleteSuspensionApiResponse, DeleteSuspensionApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/suspensions/${encodeURIComponent(String(queryArg.suspensionId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['moderation'],
       }),
       listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
         query: (queryArg) => ({
@@ -420,6 +599,17 @@ const injectedRtkApi = api
         query: () => ({ url: `/regions` }),
         providesTags: ['regions'],
       }),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
+        query: (queryArg) => ({
+          url: `/reports`,
+          method: 'POST',
+          body: queryArg.reportInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['reports'],
+      }),
       listSites: build.query<ListSitesApiResponse, ListSitesApiArg>({
         query: (queryArg) => ({
           url: `/sites`,
@@ -492,6 +682,20 @@ export type RegisterMemberApiArg = {
   'Idempotency-Key'?: string;
   registrationInput: RegistrationInput;
 };
+export type ListBlocksApiResponse = /** status 200 OK */ BlockPage;
+export type ListBlocksApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateBlockApiResponse = /** status 201 Created */ Block;
+export type CreateBlockApiArg = {
+  'Idempotency-Key'?: string;
+  blockInput: BlockInput;
+};
+export type DeleteBlockApiResponse = unknown;
+export type DeleteBlockApiArg = {
+  blockId: string;
+};
 export type CreateCheckinApiResponse = /** status 201 Created */ TicketWeek;
 export type CreateCheckinApiArg = {
   'Idempotency-Key'?: string;
@@ -541,6 +745,35 @@ export type EnterDrawResultApiResponse = /** status 200 OK */ Draw;
 export type EnterDrawResultApiArg = {
   weekId: string;
   lotteryResultInput: LotteryResultInput;
+};
+export type ListEssentialsApiResponse = /** status 200 OK */ EssentialItemPage;
+export type ListEssentialsApiArg = {
+  cursor?: string;
+  limit?: number;
+  category?: 'shoes' | 'gloves' | 'workwear' | 'summer' | 'other';
+};
+export type CreateEssentialApiResponse = /** status 201 Created */ EssentialItem;
+export type CreateEssentialApiArg = {
+  'Idempotency-Key'?: string;
+  essentialInput: EssentialInput;
+};
+export type GetEssentialImageApiResponse = /** status 200 OK */ Blob;
+export type GetEssentialImageApiArg = {
+  fileName: string;
+};
+export type DeleteEssentialApiResponse = unknown;
+export type DeleteEssentialApiArg = {
+  itemId: string;
+};
+export type UpdateEssentialApiResponse = /** status 200 OK */ EssentialItem;
+export type UpdateEssentialApiArg = {
+  itemId: string;
+  essentialUpdate: EssentialUpdate;
+};
+export type MoveEssentialApiResponse = unknown;
+export type MoveEssentialApiArg = {
+  itemId: string;
+  essentialPosition: EssentialPosition;
 };
 export type GetHealthApiResponse = /** status 200 OK */ Health;
 export type GetHealthApiArg = void;
@@ -599,6 +832,11 @@ export type GetJobApiResponse = /** status 200 OK */ Job;
 export type GetJobApiArg = {
   jobId: string;
 };
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = {
+  /** Also delete the caller's posts and comments. */
+  deletePosts?: boolean;
+};
 export type GetMeApiResponse = /** status 200 OK */ User;
 export type GetMeApiArg = void;
 export type UpdateMeApiResponse = /** status 200 OK */ User;
@@ -609,6 +847,48 @@ export type ListMyPostsApiResponse = /** status 200 OK */ PostSummaryPage;
 export type ListMyPostsApiArg = {
   cursor?: string;
   limit?: number;
+};
+export type ListAuditEntriesApiResponse = /** status 200 OK */ AuditEntryPage;
+export type ListAuditEntriesApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type ListModerationCasesApiResponse = /** status 200 OK */ ModerationCasePage;
+export type ListModerationCasesApiArg = {
+  cursor?: string;
+  limit?: number;
+  status?: 'open' | 'upheld';
+};
+export type DismissReportsApiResponse = unknown;
+export type DismissReportsApiArg = {
+  targetInput: TargetInput;
+};
+export type HideContentApiResponse = unknown;
+export type HideContentApiArg = {
+  hideInput: HideInput;
+};
+export type KeepContentHiddenApiResponse = unknown;
+export type KeepContentHiddenApiArg = {
+  targetInput: TargetInput;
+};
+export type RestoreContentApiResponse = unknown;
+export type RestoreContentApiArg = {
+  targetInput: TargetInput;
+};
+export type GetModerationSummaryApiResponse = /** status 200 OK */ ModerationSummary;
+export type GetModerationSummaryApiArg = void;
+export type ListSuspensionsApiResponse = /** status 200 OK */ SuspensionPage;
+export type ListSuspensionsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateSuspensionApiResponse = /** status 201 Created */ Suspension;
+export type CreateSuspensionApiArg = {
+  suspensionInput: SuspensionInput;
+};
+export type DeleteSuspensionApiResponse = unknown;
+export type DeleteSuspensionApiArg = {
+  suspensionId: string;
 };
 export type ListNotificationsApiResponse = /** status 200 OK */ NotificationPage;
 export type ListNotificationsApiArg = {
@@ -692,6 +972,11 @@ export type RegisterPushTokenApiArg = {
 };
 export type ListRegionsApiResponse = /** status 200 OK */ RegionPage;
 export type ListRegionsApiArg = void;
+export type CreateReportApiResponse = /** status 201 Created */ Report;
+export type CreateReportApiArg = {
+  'Idempotency-Key'?: string;
+  reportInput: ReportInput;
+};
 export type ListSitesApiResponse = /** status 200 OK */ SitePage;
 export type ListSitesApiArg = {
   cursor?: string;
@@ -757,6 +1042,19 @@ export type RegistrationInput = {
   hasBirthdayPassed?: boolean;
   nickname: string;
   termsAccepted: true;
+};
+export type Block = {
+  createdAt: string;
+  id: string;
+  nickname: string;
+};
+export type BlockPage = {
+  items: Block[];
+  nextCursor: string | null;
+};
+export type BlockInput = {
+  targetId: string;
+  targetType: 'post' | 'comment';
 };
 export type DailyProgress = {
   dailyCap: number;
@@ -874,6 +1172,35 @@ export type DrawPrizeInput = {
 export type LotteryResultInput = {
   bonus: number;
   winningNumbers: number[];
+};
+export type EssentialItem = {
+  affiliateUrl: string;
+  category: 'shoes' | 'gloves' | 'workwear' | 'summer' | 'other';
+  id: string;
+  imageUrl: string;
+  name: string;
+  sortOrder: number;
+};
+export type EssentialItemPage = {
+  items: EssentialItem[];
+  nextCursor: string | null;
+};
+export type EssentialInput = {
+  affiliateUrl: string;
+  category: 'shoes' | 'gloves' | 'workwear' | 'summer' | 'other';
+  /** From POST /images. */
+  imageId: string;
+  name: string;
+};
+export type EssentialUpdate = {
+  affiliateUrl: string;
+  category: 'shoes' | 'gloves' | 'workwear' | 'summer' | 'other';
+  /** From POST /images. Omit to keep the image. */
+  imageId?: string;
+  name: string;
+};
+export type EssentialPosition = {
+  index: number;
 };
 export type Health = {
   status: string;
@@ -1010,6 +1337,80 @@ export type PostSummary = {
 export type PostSummaryPage = {
   items: PostSummary[];
   nextCursor: string | null;
+};
+export type AuditEntry = {
+  action: string;
+  createdAt: string;
+  details: {
+    [key: string]: unknown;
+  };
+  id: string;
+  moderatorNickname: string | null;
+  targetId: string | null;
+  targetType: string;
+};
+export type AuditEntryPage = {
+  items: AuditEntry[];
+  nextCursor: string | null;
+};
+export type ContentText = {
+  body: string;
+  title: string | null;
+};
+export type ReasonCount = {
+  count: number;
+  reason: 'spam' | 'abuse' | 'personalInfo' | 'other';
+};
+export type ModerationCase = {
+  authorNickname: string | null;
+  contentStatus: 'visible' | 'hidden' | 'deleted';
+  /** Absent if deleted or equal to the last of reportedTexts. */
+  currentText?: ContentText;
+  decisionDueAt: string | null;
+  hiddenReason:
+    ('reports' | 'spam' | 'abuse' | 'personalInfo' | 'takedown' | 'other' | null) | null;
+  id: string;
+  isAuthorSuspended: boolean;
+  note: string;
+  postId: string;
+  queuedAt: string;
+  reasonCounts: ReasonCount[];
+  reportedTexts: ContentText[];
+  status: 'open' | 'upheld';
+  targetId: string;
+  targetType: 'post' | 'comment';
+};
+export type ModerationCasePage = {
+  items: ModerationCase[];
+  nextCursor: string | null;
+};
+export type TargetInput = {
+  targetId: string;
+  targetType: 'post' | 'comment';
+};
+export type HideInput = {
+  note?: string;
+  reason: 'spam' | 'abuse' | 'personalInfo' | 'takedown' | 'other';
+  targetId: string;
+  targetType: 'post' | 'comment';
+};
+export type ModerationSummary = {
+  openCaseCount: number;
+};
+export type Suspension = {
+  id: string;
+  nickname: string;
+  suspendedAt: string;
+  suspendedUntil: string | null;
+};
+export type SuspensionPage = {
+  items: Suspension[];
+  nextCursor: string | null;
+};
+export type SuspensionInput = {
+  duration: 'oneDay' | 'sevenDays' | 'thirtyDays' | 'indefinite';
+  targetId: string;
+  targetType: 'post' | 'comment';
 };
 export type DrawResultDetails = {
   isWinner: boolean;
@@ -1201,6 +1602,14 @@ export type RegionPage = {
   items: Region[];
   nextCursor: string | null;
 };
+export type Report = {
+  id: string;
+};
+export type ReportInput = {
+  reason: 'spam' | 'abuse' | 'personalInfo' | 'other';
+  targetId: string;
+  targetType: 'post' | 'comment';
+};
 export type Site = {
   averageRating: number | null;
   id: string;
@@ -1251,16 +1660,29 @@ export const {
   useUpdateAlertPrefsMutation,
   useLoginMemberMutation,
   useRegisterMemberMutation,
+  useCreateBlockMutation,
+  useDeleteBlockMutation,
   useCreateCheckinMutation,
   useCreateCommentMutation,
   useDeleteCommentMutation,
   useRetryDrawFetchMutation,
   useSetDrawPrizeMutation,
   useEnterDrawResultMutation,
+  useCreateEssentialMutation,
+  useDeleteEssentialMutation,
+  useUpdateEssentialMutation,
+  useMoveEssentialMutation,
   useUploadImageMutation,
   usePublishIncentiveMutation,
   useWithdrawIncentiveMutation,
+  useDeleteMeMutation,
   useUpdateMeMutation,
+  useDismissReportsMutation,
+  useHideContentMutation,
+  useKeepContentHiddenMutation,
+  useRestoreContentMutation,
+  useCreateSuspensionMutation,
+  useDeleteSuspensionMutation,
   useMarkNotificationsDeliveredMutation,
   useMarkAllNotificationsReadMutation,
   useMarkNotificationReadMutation,
@@ -1272,6 +1694,7 @@ export const {
   useClaimPrizeMutation,
   useDeletePushTokenMutation,
   useRegisterPushTokenMutation,
+  useCreateReportMutation,
   useMergeSiteMutation,
   useClearVouchersMutation,
   useAddVouchersMutation,

@@ -1,0 +1,1 @@
+"""Removal of a member's data from every package."""

@@ -1,0 +1,1 @@
+"""Field gear with affiliate links, curated by moderators."""

@@ -1,0 +1,1 @@
+"""Reports, blocks, moderator decisions, suspensions and the audit log route."""
