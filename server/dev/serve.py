@@ -16,7 +16,7 @@ from http.client import HTTPConnection, HTTPException
 import click
 import flask_migrate
 from celery import Celery
-from celery.beat import EmbeddedService
+from celery.beat import Scheduler, Service
 
 from dev.app import SERVER_DIRECTORY, create_development_app, load_development_settings
 from dev.seed import seed_empty_database
@@ -108,8 +108,9 @@ def _start_celery_threads(celery_app: Celery) -> None:
         without_heartbeat=True,
         without_mingle=True,
     )
-    threading.Thread(target=worker.start, daemon=True).start()
-    EmbeddedService(celery_app, thread=True, scheduler_cls="celery.beat:Scheduler").start()
+    scheduler = Service(celery_app, scheduler_cls=Scheduler)
+    for service in (worker, scheduler):
+        threading.Thread(target=service.start, daemon=True).start()
 
 
 def _wait_until_healthy(host: str, port: int, gunicorn: subprocess.Popen[bytes]) -> None:

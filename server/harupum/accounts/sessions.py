@@ -14,12 +14,13 @@ _SELECT_BY_SUBJECT = select(User).where(User.token_subject == bindparam("subject
 
 
 def create_session_token(member: User) -> str:
-    return create_access_token(
+    token: str = create_access_token(
         identity=str(member.token_subject),
         expires_delta=False,
         # Without a real issue time, a host whose clock is behind still accepts the token.
         additional_claims={"version": member.session_version, "iat": 0, "nbf": 0},
     )
+    return token
 
 
 def find_session_member(claims: dict[str, Any]) -> User | None:

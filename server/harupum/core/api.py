@@ -42,7 +42,7 @@ class ApiBlueprint(Blueprint):
     ARGUMENTS_PARSER = RequestParser()
 
     def route(self, rule: str, **options: Any) -> Callable[[Any], Any]:
-        register_view = super().route(rule, **options)
+        register_view = super().route(rule, **options)  # type: ignore[no-untyped-call]
         return lambda view: register_view(self.doc(operationId=to_camel_case(view.__name__))(view))
 
 

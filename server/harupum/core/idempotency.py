@@ -8,7 +8,7 @@ from uuid import UUID
 
 from flask import Response, make_response, request
 from flask_jwt_extended import get_current_user
-from sqlalchemy import ForeignKey, delete, update
+from sqlalchemy import ARRAY, ForeignKey, Text, any_, delete, literal, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -78,11 +78,14 @@ def idempotent(view: View) -> View:
     return document_idempotency_key(run_once)
 
 
-def erase_stored_response(resource_id: UUID) -> None:
-    """Erase the stored copy of a deleted resource. Its key still prevents a second create."""
+def erase_stored_response(*resource_ids: UUID) -> None:
+    """Erase the stored copies of deleted resources. Their keys still prevent a second create."""
     db.session.execute(
         update(IdempotencyRecord)
-        .where(IdempotencyRecord.resource_id == str(resource_id))
+        .where(
+            IdempotencyRecord.resource_id
+            == any_(literal(list(map(str, resource_ids)), ARRAY(Text)))
+        )
         .values(response_body=None)
     )
 

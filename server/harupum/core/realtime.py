@@ -20,7 +20,7 @@ def emit_after_commit(event: str, payload: Mapping[str, str], room: str | None =
 
 
 def init_realtime(app: Flask, settings: Settings, async_mode: AsyncMode) -> None:
-    socketio.init_app(
+    socketio.init_app(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         async_mode=async_mode,
         message_queue=settings.redis_url,

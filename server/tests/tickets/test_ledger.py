@@ -11,6 +11,7 @@ from harupum.tickets.service import (
     grant_post_tickets,
     revoke_content_tickets,
 )
+from tests.support.community import create_post
 from tests.support.concurrency import run_simultaneously
 from tests.support.queries import count_rows
 
@@ -74,11 +75,9 @@ def test_receipt_time_decides_the_week(member, set_korea_time, korea_time, week_
 
 
 def test_twenty_simultaneous_posts_grant_five_tickets(member_client):
-    body = {"board": "free", "title": "퇴근길", "body": "오늘도 다들 고생 많으셨습니다."}
+    posts = run_simultaneously([lambda: create_post(member_client)] * 20)
 
-    responses = run_simultaneously([lambda: member_client.post("/posts", json=body)] * 20)
-
-    assert sum(response.json["ticketsEarned"] for response in responses) == 5
+    assert sum(post["ticketsEarned"] for post in posts) == 5
     assert count_rows(Ticket) == 5
 
 

@@ -1,0 +1,40 @@
+import pytest
+from redis import Redis
+
+pytestmark = pytest.mark.usefixtures("rate_limits")
+
+ADDRESS = "203.0.113.7"
+
+
+def log_in(client, address=ADDRESS, headers=None):
+    body = {"nickname": "일꾼", "recoveryCode": "0000"}
+    environ = {"REMOTE_ADDR": address}
+    return client.post("/auth/login", json=body, headers=headers, environ_overrides=environ)
+
+
+@pytest.fixture
+def limited_client(rate_limits, visitor_client):
+    assert {log_in(visitor_client).status_code for _ in range(10)} == {401}
+    return visitor_client
+
+
+def test_eleventh_login_of_a_minute_is_refused_with_retry_after(limited_client):
+    response = log_in(limited_client)
+
+    assert (response.status_code, response.json["code"]) == (429, "rate_limited")
+    assert 1 <= int(response.headers["Retry-After"]) <= 60
+
+
+def test_limit_does_not_affect_another_address(limited_client):
+    assert log_in(limited_client, address="203.0.113.8").status_code == 401
+
+
+def test_forwarded_address_is_ignored_without_a_trusted_proxy(limited_client):
+    assert log_in(limited_client, headers={"X-Forwarded-For": "203.0.113.8"}).status_code == 429
+
+
+def test_redis_key_holds_no_address(visitor_client, settings):
+    log_in(visitor_client)
+
+    [key] = Redis.from_url(settings.redis_url).keys(f"{settings.redis_namespace}:limits:*")
+    assert ADDRESS not in key.decode()
