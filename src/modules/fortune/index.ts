@@ -1,2 +1,3 @@
 export { type FortuneRoutes, fortuneScreens } from './routes';
-export const startFortuneListeners = (): void => undefined;
+export { startFortuneListeners } from './services/fortuneListeners';
+export { hasFortuneProfile } from './services/fortuneStorage';

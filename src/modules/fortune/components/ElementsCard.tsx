@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Badge, Card } from '@/components/ui';
+import { useTranslation } from '@/lib/i18n';
+import { hues, radii, spacing } from '@/theme';
+
+import type { BirthChart } from '../services/computeBirthChart';
+import { FIVE_ELEMENTS } from '../services/sexagenaryCycle';
+import { ELEMENT_HUES } from './elementHues';
+
+interface ElementsCardProps {
+  counts: BirthChart['elementCounts'];
+}
+
+export function ElementsCard({ counts }: ElementsCardProps): ReactNode {
+  const { t } = useTranslation();
+  const maxCount = Math.max(...Object.values(counts));
+
+  return (
+    <Card style={styles.card} testID="fortune-elements">
+      <View aria-hidden style={styles.bar}>
+        {FIVE_ELEMENTS.filter((element) => counts[element] > 0).map((element) => (
+          <View
+            key={element}
+            style={{ flex: counts[element], backgroundColor: hues[ELEMENT_HUES[element]].dot }}
+          />
+        ))}
+      </View>
+      <View accessible style={styles.legend}>
+        {FIVE_ELEMENTS.map((element) => (
+          <Badge
+            key={element}
+            hue={ELEMENT_HUES[element]}
+            label={`${t(`fortune.elements.names.${element}`)} ${counts[element]}`}
+          />
+        ))}
+      </View>
+      <AppText variant="bodySmall" color="textSecondary">
+        {FIVE_ELEMENTS.filter((element) => counts[element] === maxCount)
+          .map((element) => t(`fortune.elements.dominant.${element}`))
+          .join(' ')}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  bar: {
+    flexDirection: 'row',
+    gap: 2,
+    height: spacing.lg,
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+  },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+});
