@@ -1,2 +1,2 @@
 export { type SettingsRoutes, settingsScreens } from './routes';
-export const MoreScreen = (): null => null;
+export { MoreScreen } from './screens/MoreScreen';

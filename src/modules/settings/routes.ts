@@ -1,5 +1,26 @@
 import type { ScreenRegistry } from '@/lib/navigation';
 
-export type SettingsRoutes = Record<never, undefined>;
+import { ChangeNicknameScreen } from './screens/ChangeNicknameScreen';
+import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+import { LanguageScreen } from './screens/LanguageScreen';
+import { LegalDocumentScreen } from './screens/LegalDocumentScreen';
+import { PrivacyScreen } from './screens/PrivacyScreen';
+import { RecoveryCodeScreen } from './screens/RecoveryCodeScreen';
 
-export const settingsScreens: ScreenRegistry<SettingsRoutes> = {};
+export type SettingsRoutes = {
+  ChangeNickname: undefined;
+  DeleteAccount: undefined;
+  Language: undefined;
+  LegalDocument: { document: 'terms' | 'privacy' };
+  Privacy: undefined;
+  RecoveryCode: undefined;
+};
+
+export const settingsScreens: ScreenRegistry<SettingsRoutes> = {
+  ChangeNickname: () => ChangeNicknameScreen,
+  DeleteAccount: () => DeleteAccountScreen,
+  Language: () => LanguageScreen,
+  LegalDocument: () => LegalDocumentScreen,
+  Privacy: () => PrivacyScreen,
+  RecoveryCode: () => RecoveryCodeScreen,
+};

@@ -1,0 +1,4 @@
+export interface DocumentSection {
+  heading: string;
+  paragraphs: string[];
+}

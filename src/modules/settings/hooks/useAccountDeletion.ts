@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { useConfirm, useToast } from '@/components/ui';
+import { api, isServerUnavailable, toApiError } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
+import { useAppDispatch } from '@/lib/redux';
+import { accountDeleted } from '@/lib/session';
+import { eraseWorkLog } from '@/modules/work-log';
+
+export const deletionChoicesSchema = z.object({
+  posts: z.enum(['keep', 'delete']),
+  workLog: z.enum(['keep', 'delete']),
+});
+
+export type DeletionChoices = z.infer<typeof deletionChoicesSchema>;
+
+interface AccountDeletion {
+  /** Asks for confirmation first. Erases device data only after the server has acknowledged. */
+  deleteAccount(choices: DeletionChoices): Promise<void>;
+  error: unknown;
+  /** True once a request has gone unanswered, so the server may have deleted the account. */
+  hasUnansweredRequest: boolean;
+}
+
+export function useAccountDeletion(): AccountDeletion {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const [deleteMe, { error }] = api.endpoints.deleteMe.useMutation();
+  const [hasUnansweredRequest, setHasUnansweredRequest] = useState(false);
+
+  function confirmDeletion({ posts, workLog }: DeletionChoices): Promise<boolean> {
+    const consequences = [t(`settings.deletion.posts.${posts}Hint`)];
+    if (workLog === 'delete') consequences.push(t('settings.deletion.workLog.deleteHint'));
+    return confirm({
+      title: t('settings.deletion.confirmTitle'),
+      message: consequences.join('\n'),
+      confirmLabel: t('settings.deletion.confirm'),
+      destructive: true,
+    });
+  }
+
+  async function deleteAccount(choices: DeletionChoices): Promise<void> {
+    if (!(await confirmDeletion(choices))) return;
+    const result = await deleteMe({ deletePosts: choices.posts === 'delete' });
+    if (result.error) {
+      if (isServerUnavailable(toApiError(result.error))) setHasUnansweredRequest(true);
+      return;
+    }
+
+    if (navigation.isFocused()) navigation.goBack();
+    dispatch(accountDeleted());
+    try {
+      if (choices.workLog === 'delete') await dispatch(eraseWorkLog());
+      showToast({ message: t('settings.deletion.done') });
+    } catch {
+      showToast({ message: t('settings.deletion.workLogNotErased') });
+    }
+  }
+
+  return { deleteAccount, error, hasUnansweredRequest };
+}
