@@ -10,7 +10,7 @@ import {
   UnreadableMonthsError,
   type EntriesByMonth,
 } from './monthStorage';
-import { workEntrySchema, type WorkEntry } from './workEntry';
+import { groupByMonth, workEntrySchema, type WorkEntry } from './workEntry';
 
 /** Adds or replaces `entry`. `previousDate` is the date under which it is stored now. */
 export async function planSave(entry: WorkEntry, previousDate: string): Promise<EntriesByMonth> {
@@ -74,7 +74,7 @@ async function planEachMonth(
   updateMonth: (storedEntries: WorkEntry[], monthEntries: WorkEntry[]) => WorkEntry[],
 ): Promise<EntriesByMonth> {
   const changes: EntriesByMonth = {};
-  for (const [month, monthEntries] of groupBy(entries, ({ date }) => getMonthOfDate(date))) {
+  for (const [month, monthEntries] of groupByMonth(entries)) {
     changes[month] = updateMonth(await readMonth(month), monthEntries);
   }
   return changes;

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
-import { hasLengthBetween } from '@/lib/text';
+import { hasLengthBetween, normalizeText } from '@/lib/text';
 
+import { groupBy } from './collections';
 import { DEDUCTION_TYPES } from './estimateNetPay';
 import { isValidManDays } from './manDays';
+import { getMonthOfDate } from './months';
 import { computeWorkedMinutes, MINUTES_PER_DAY } from './shift';
 
 export const MIN_WORKED_MINUTES = 30;
@@ -17,6 +19,13 @@ export const MAX_ENTRY_DATE = '2099-12-31';
 const timeSchema = z.iso.time({ precision: -1 });
 const wonSchema = z.int().min(0).max(MAX_PAY_WON);
 
+function createTextSchema(minLength: number, maxLength: number): z.ZodString {
+  return z
+    .string()
+    .overwrite(normalizeText)
+    .refine((text) => hasLengthBetween(text, minLength, maxLength));
+}
+
 export const entryDateSchema = z.iso
   .date()
   .refine((date) => date >= MIN_ENTRY_DATE && date <= MAX_ENTRY_DATE);
@@ -26,7 +35,7 @@ export const workEntrySchema = z
   .object({
     id: z.string().min(1).max(64),
     date: entryDateSchema,
-    site: z.string().refine((site) => hasLengthBetween(site, 1, MAX_SITE_LENGTH)),
+    site: createTextSchema(1, MAX_SITE_LENGTH),
     workedMinutes: z.int().min(MIN_WORKED_MINUTES).max(MAX_WORKED_MINUTES),
     shift: z
       .object({ startTime: timeSchema, endTime: timeSchema, breakMinutes: z.int().min(0) })
@@ -36,7 +45,7 @@ export const workEntrySchema = z
     payWon: wonSchema,
     deductionType: z.enum(DEDUCTION_TYPES),
     isPaid: z.boolean(),
-    memo: z.string().refine((memo) => hasLengthBetween(memo, 0, MAX_MEMO_LENGTH)),
+    memo: createTextSchema(0, MAX_MEMO_LENGTH),
   })
   .refine(
     ({ shift, workedMinutes }) => shift === null || computeWorkedMinutes(shift) === workedMinutes,
@@ -45,6 +54,10 @@ export const workEntrySchema = z
 
 export type WorkEntry = z.infer<typeof workEntrySchema>;
 export type WorkEntryDraft = Omit<WorkEntry, 'id'>;
+
+export function groupByMonth(entries: readonly WorkEntry[]): Map<string, WorkEntry[]> {
+  return groupBy(entries, (entry) => getMonthOfDate(entry.date));
+}
 
 /** Sorts by date, then start time, descending. Ties keep the last stored entry first. */
 export function sortNewestFirst(entries: readonly WorkEntry[]): WorkEntry[] {

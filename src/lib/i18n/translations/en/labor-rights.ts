@@ -4,7 +4,6 @@ export const laborRights = {
     title: 'Minimum wage in %{year}',
     amount: '%{amount} an hour',
     body: 'Eight hours of work is at least %{dayAmount} before deductions.',
-    previousYear: 'In %{year} it was %{amount} an hour.',
   },
   unpaidWages: {
     title: 'When you are not paid',
@@ -25,10 +24,11 @@ export const laborRights = {
       },
       fileComplaint: {
         title: 'File a complaint',
-        body: 'Take your evidence to the labor office for the area of the workplace.',
+        body: 'Take your evidence to the government labor office (노동청) for the area of the workplace.',
       },
     },
   },
+  topicsTitle: 'More to know',
   topics: {
     premiums: {
       title: 'Overtime, night and holiday pay',
@@ -43,8 +43,8 @@ export const laborRights = {
       source: 'Labor Standards Act, Article 54',
     },
     fees: {
-      title: 'Labor office fees',
-      body: 'A labor office may charge you at most 1% of your pay.',
+      title: 'Job agency fees',
+      body: 'A job agency (인력사무소) may charge you at most 1% of your pay.',
       note: 'In construction, the employer’s fee of up to 10% may be passed through you if you signed a consent. A 10% deduction is not always illegal, so check what you signed.',
       source: 'Ministry of Employment and Labor Notice 2017-22',
     },

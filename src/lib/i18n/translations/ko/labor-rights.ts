@@ -6,7 +6,6 @@ export const laborRights: typeof english = {
     title: '%{year}년 최저임금',
     amount: '시급 %{amount}',
     body: '8시간 일하면 세전 %{dayAmount} 이상 받아야 해요.',
-    previousYear: '%{year}년에는 시급 %{amount}이었어요.',
   },
   unpaidWages: {
     title: '돈을 못 받았을 때',
@@ -31,6 +30,7 @@ export const laborRights: typeof english = {
       },
     },
   },
+  topicsTitle: '더 알아 둘 것',
   topics: {
     premiums: {
       title: '연장·야간·휴일 수당',

@@ -1,0 +1,38 @@
+import { useMemo, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { ChipGroup, Field } from '@/components/ui';
+import { useTranslation } from '@/lib/i18n';
+
+import type { EntryForm } from '../../hooks/useEntryForm';
+import { useStoredMonths } from '../../hooks/useStoredMonths';
+import { applyLastEntry } from '../../services/entryFormValues';
+import { getSiteKey, groupBySite } from '../../services/sites';
+
+/** Stored months, not calendar months, so that the chips survive a winter without work. */
+const RECENT_MONTH_COUNT = 3;
+const MAX_SITE_COUNT = 8;
+
+export function RecentSiteChips({ form }: { form: EntryForm }): ReactNode {
+  const { t } = useTranslation();
+  const { entries } = useStoredMonths(RECENT_MONTH_COUNT);
+  const recentSites = useMemo(() => groupBySite(entries).slice(0, MAX_SITE_COUNT), [entries]);
+  const typedSiteKey = getSiteKey(useWatch({ control: form.control, name: 'site' }));
+
+  if (recentSites.length === 0) {
+    return null;
+  }
+  return (
+    <Field label={t('workLog.form.recentSites')}>
+      <ChipGroup
+        scrollable
+        label={t('workLog.form.recentSites')}
+        options={recentSites.map((recentSite) => ({ value: recentSite, label: recentSite.site }))}
+        value={recentSites.find(({ siteKey }) => siteKey === typedSiteKey)}
+        onChange={({ entries: [lastEntry] }) =>
+          form.reset(applyLastEntry(form.getValues(), lastEntry), { keepDefaultValues: true })
+        }
+      />
+    </Field>
+  );
+}
