@@ -28,7 +28,9 @@ export function UnpaidWagesCard(): ReactNode {
             </AppText>
           </View>
           <View style={styles.stepText}>
-            <AppText variant="bodyStrong">{t(`laborRights.unpaidWages.steps.${step}.title`)}</AppText>
+            <AppText variant="bodyStrong">
+              {t(`laborRights.unpaidWages.steps.${step}.title`)}
+            </AppText>
             <AppText variant="bodySmall" color="textSecondary">
               {t(`laborRights.unpaidWages.steps.${step}.body`)}
             </AppText>

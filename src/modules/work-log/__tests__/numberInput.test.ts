@@ -7,12 +7,19 @@ import {
 } from '../services/numberInput';
 
 describe('parseHoursAsMinutes', () => {
-  it.each(['8.5', '8,5', ' ８．５ ', '8:30', '8.5시간', '8시간 30분', '8시간 반', '8H 30m', '8.5 hours'])(
-    'parses %p as 510 minutes',
-    (text) => {
-      expect(parseHoursAsMinutes(text)).toBe(510);
-    },
-  );
+  it.each([
+    '8.5',
+    '8,5',
+    ' ８．５ ',
+    '8:30',
+    '8.5시간',
+    '8시간 30분',
+    '8시간 반',
+    '8H 30m',
+    '8.5 hours',
+  ])('parses %p as 510 minutes', (text) => {
+    expect(parseHoursAsMinutes(text)).toBe(510);
+  });
 
   it.each(['', 'abc', '-8', '8:75', '1e1', '8.5.1', '1 2', '시간'])('rejects %p', (text) => {
     expect(parseHoursAsMinutes(text)).toBeNull();

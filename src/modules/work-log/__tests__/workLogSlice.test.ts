@@ -58,7 +58,9 @@ describe('saving', () => {
 
     await store.dispatch(saveEntry({ ...entry, date: '2027-05-01' }, entry.date));
 
-    const writtenKeys = AsyncStorage.multiSet.mock.calls.map(([pairs]) => pairs.map(([key]) => key));
+    const writtenKeys = AsyncStorage.multiSet.mock.calls.map(([pairs]) =>
+      pairs.map(([key]) => key),
+    );
     expect(writtenKeys).toEqual([['work-log:2027-05', 'work-log:2027-04']]);
     expect(await readAllEntries()).toEqual([{ ...entry, date: '2027-05-01' }]);
   });

@@ -36,12 +36,7 @@ interface CalendarDayProps {
   onPress: (date: string) => void;
 }
 
-export function CalendarDay({
-  date,
-  isToday,
-  entries = [],
-  onPress,
-}: CalendarDayProps): ReactNode {
+export function CalendarDay({ date, isToday, entries = [], onPress }: CalendarDayProps): ReactNode {
   const { t, language } = useTranslation();
   const { grossWon, manDays } = computeTotals(entries);
   const hasWork = entries.length > 0;

@@ -19,7 +19,9 @@ export function IncomeChart({ incomes }: IncomeChartProps): ReactNode {
   const { language } = useTranslation();
   const maximumWon = Math.max(...incomes.map(({ grossWon }) => grossWon));
   const description = incomes
-    .map(({ month, grossWon }) => `${formatMonth(month, language)} ${formatWon(grossWon, language)}`)
+    .map(
+      ({ month, grossWon }) => `${formatMonth(month, language)} ${formatWon(grossWon, language)}`,
+    )
     .join(', ');
 
   return (

@@ -121,6 +121,7 @@ export function WorkEntryFormScreen({
             value={field.value}
             onChange={field.onChange}
             error={fieldState.error?.message}
+            testID="work-log-form-date"
           />
         )}
       />

@@ -16,7 +16,11 @@ export function WorkLogScreen(): ReactNode {
   }
   return (
     <TabScreen title={t('workLog.title')}>
-      {access === 'checking' ? <LoadingState /> : <MemberOnly />}
+      {access === 'checking' ? (
+        <LoadingState />
+      ) : (
+        <MemberOnly message={t('workLog.signInMessage')} />
+      )}
     </TabScreen>
   );
 }

@@ -13,7 +13,10 @@ const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int
 const bodySchema = z.object({ entries: z.array(z.unknown()) });
 
 export type BackupProblem =
-  | { code: 'tooLarge' | 'unreadableFile' | 'emptyFile' | 'notBackup' | 'truncated' | 'newerVersion' }
+  | {
+      code:
+        'tooLarge' | 'unreadableFile' | 'emptyFile' | 'notBackup' | 'truncated' | 'newerVersion';
+    }
   | { code: 'invalidEntry'; entryNumber: number; field: string };
 
 export class InvalidBackupError extends Error {

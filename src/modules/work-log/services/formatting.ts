@@ -58,5 +58,8 @@ export function describeTotalWork(totals: Totals, t: Translate): string {
 
 function formatShiftTimes({ startTime, endTime }: ShiftTimes, t: Translate): string {
   const times = { startTime, endTime };
-  return t(isOvernightShift(times) ? 'workLog.format.overnightShift' : 'workLog.format.shift', times);
+  return t(
+    isOvernightShift(times) ? 'workLog.format.overnightShift' : 'workLog.format.shift',
+    times,
+  );
 }

@@ -66,7 +66,9 @@ export async function findMissingEntries(
   }
   const storedIds = new Set(entries.map(({ id }) => id));
   const entriesById = groupBy(backupEntries, ({ id }) => id);
-  return Array.from(entriesById.values(), ([entry]) => entry).filter(({ id }) => !storedIds.has(id));
+  return Array.from(entriesById.values(), ([entry]) => entry).filter(
+    ({ id }) => !storedIds.has(id),
+  );
 }
 
 async function planEachMonth(

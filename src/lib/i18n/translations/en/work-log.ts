@@ -1,6 +1,7 @@
 export const workLog = {
   title: 'Work Log',
   addEntry: 'Add work',
+  signInMessage: 'Sign in to log your days and pay. The log stays on this phone.',
   format: {
     days: { one: '%{count} day', other: '%{count} days' },
     entries: { one: '%{count} entry', other: '%{count} entries' },

@@ -3,6 +3,7 @@ import type { workLog as english } from '../en/work-log';
 export const workLog: typeof english = {
   title: '근무 기록',
   addEntry: '근무 추가',
+  signInMessage: '로그인하면 일한 날과 일당을 기록할 수 있어요. 기록은 이 휴대폰에만 남아요.',
   format: {
     days: { one: '%{count}일', other: '%{count}일' },
     entries: { one: '%{count}건', other: '%{count}건' },
@@ -24,7 +25,8 @@ export const workLog: typeof english = {
     emptyTitle: '이 달에는 기록이 없어요',
     emptyMessage: '+ 를 눌러 하루를 기록해 보세요. 같은 현장은 다음부터 세 번만 누르면 돼요.',
     unreadableTitle: '이 달의 기록을 읽지 못했어요',
-    unreadableMessage: '기록은 그대로 두었어요. 다시 시도해 보고, 계속 안 되면 앱을 업데이트해 주세요.',
+    unreadableMessage:
+      '기록은 그대로 두었어요. 다시 시도해 보고, 계속 안 되면 앱을 업데이트해 주세요.',
     unreadableMonths: '%{months} 기록을 읽지 못해서 여기에는 빠져 있어요.',
   },
   totals: {
@@ -112,7 +114,8 @@ export const workLog: typeof english = {
     openRights: '내 권리 알아보기',
     socialInsuranceTitle: '국민연금·건강보험을 뗄 수 있어요',
     socialInsurance: '%{site}에서 %{date}에 이 달 8일째가 돼요.',
-    reinstall: '근무 기록은 이 휴대폰에만 있어요. 앱을 다시 설치하거나 휴대폰을 바꾸면 사라지니 백업해 두세요.',
+    reinstall:
+      '근무 기록은 이 휴대폰에만 있어요. 앱을 다시 설치하거나 휴대폰을 바꾸면 사라지니 백업해 두세요.',
     openBackup: '백업하기',
   },
   errors: {
@@ -195,7 +198,8 @@ export const workLog: typeof english = {
       notBackup: '하루품 백업 파일이 아니에요. harupum-backup-….json 파일을 골라 주세요.',
       truncated: '백업 파일이 잘렸거나 손상됐어요. 다시 내려받거나 다른 백업을 골라 주세요.',
       newerVersion: '더 새로운 버전에서 만든 백업이에요. 앱을 먼저 업데이트해 주세요.',
-      invalidEntry: '백업의 %{entryNumber}번째 기록이 손상됐어요(%{field}). 다른 백업을 골라 주세요.',
+      invalidEntry:
+        '백업의 %{entryNumber}번째 기록이 손상됐어요(%{field}). 다른 백업을 골라 주세요.',
     },
   },
 };

@@ -24,7 +24,10 @@ export function TimeFields({ control }: TimeFieldsProps): ReactNode {
     <>
       <SegmentedControl
         label={t('workLog.form.timeMode')}
-        options={TIME_MODES.map((value) => ({ value, label: t(`workLog.form.timeModes.${value}`) }))}
+        options={TIME_MODES.map((value) => ({
+          value,
+          label: t(`workLog.form.timeModes.${value}`),
+        }))}
         value={timeMode.value}
         onChange={timeMode.onChange}
       />
@@ -83,6 +86,7 @@ function ShiftFields({ control }: TimeFieldsProps): ReactNode {
             value={field.value}
             onChange={field.onChange}
             error={fieldState.error?.message}
+            testID={`work-log-form-${name}`}
           />
         )}
       />

@@ -1,0 +1,159 @@
+import { workLog as english } from '../src/lib/i18n/translations/en/work-log';
+import { workLog as korean } from '../src/lib/i18n/translations/ko/work-log';
+import { buildEntry } from '../src/modules/work-log/__tests__/buildEntry';
+import { listMonthsThrough } from '../src/modules/work-log/services/months';
+import { groupByMonth } from '../src/modules/work-log/services/workEntry';
+import { expect, saveScreenshot, test } from './support/fixtures';
+
+const NOW = new Date('2027-01-22T08:00:00+09:00');
+const TODAY = '2027-01-22';
+const BACKUP_PATH = 'src/modules/work-log/__tests__/fixtures/backup-v1.json';
+
+async function openWorkLog(openApp, entries, options = {}) {
+  const page = await openApp(options);
+  await page.clock.setSystemTime(NOW);
+  await page.evaluate(
+    (months) => {
+      for (const [month, data] of months) {
+        localStorage.setItem(`work-log:${month}`, JSON.stringify({ version: 1, data }));
+      }
+    },
+    [...groupByMonth(entries)],
+  );
+  await page.reload();
+  await page.addStyleTag({ content: '[data-testid="test-login-handle"] { display: none }' });
+  await page.getByTestId('tab-work-log').click();
+  return page;
+}
+
+async function swipeLeft(locator, distance) {
+  await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  const { x, y, width, height } = await locator.boundingBox();
+  const { mouse } = locator.page();
+  const startX = x + width * 0.75;
+  await mouse.move(startX, y + height / 2);
+  await mouse.down();
+  await mouse.move(startX - distance, y + height / 2, { steps: 20 });
+  await mouse.up();
+}
+
+function buildYearOfEntries() {
+  const dayCounts = [9, 18, 21, 22, 20, 14, 16, 19, 22, 21, 15, 17];
+  return listMonthsThrough('2027-01', 12).flatMap((month, monthIndex) =>
+    Array.from({ length: 28 }, (_, index) => index + 1)
+      .filter((day) => day > 1 && day % 7 !== 3)
+      .slice(0, dayCounts[monthIndex])
+      .map((day) => {
+        const date = `${month}-${String(day).padStart(2, '0')}`;
+        const manDays = [1, 1, 1.5, 1, 1.375][day % 5];
+        const construction = {
+          site: '평택 예시건설 2공구',
+          shift: { startTime: '07:00', endTime: '17:00', breakMinutes: 120 },
+          manDays,
+          dayRateWon: 160_000,
+          payWon: manDays * 160_000,
+        };
+        return buildEntry({
+          date,
+          deductionType: 'dailyWorker',
+          isPaid: date < '2027-01-16' && date !== '2026-12-18',
+          ...(day % 7 !== 2 && construction),
+        });
+      }),
+  );
+}
+
+test('acceptance check 7: a swipe deletes an entry and Undo returns it', async ({ openApp }) => {
+  const page = await openWorkLog(openApp, [buildEntry({ date: TODAY })]);
+  const row = page.getByTestId(`work-log-entry-${TODAY}`);
+
+  await swipeLeft(row, 200);
+  await expect(row).toHaveCount(0);
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect(row).toBeVisible();
+  await expect(page.getByTestId('work-log-total-gross')).toContainText('120,000 won');
+});
+
+test('a short swipe neither deletes nor opens an entry', async ({ openApp }) => {
+  const page = await openWorkLog(openApp, [buildEntry({ date: TODAY })]);
+  const row = page.getByTestId(`work-log-entry-${TODAY}`);
+  const { x } = await row.boundingBox();
+
+  await swipeLeft(row, 50);
+
+  await expect.poll(async () => (await row.boundingBox()).x).toBeCloseTo(x);
+  await expect(page.getByTestId('work-log-form')).toHaveCount(0);
+});
+
+test('swiping the calendar shows the next month', async ({ openApp }) => {
+  const page = await openWorkLog(openApp, []);
+
+  await swipeLeft(page.getByTestId('work-log-calendar'), 200);
+
+  await expect(page.getByTestId('work-log-month')).toHaveText('February 2027');
+});
+
+for (const timezoneId of ['Pacific/Pago_Pago', 'Asia/Seoul', 'Pacific/Kiritimati']) {
+  test(`an edited entry keeps its date in ${timezoneId}`, async ({ openApp }) => {
+    const page = await openWorkLog(openApp, [buildEntry({ date: '2027-01-01' })], { timezoneId });
+    const row = page.getByTestId('work-log-entry-2027-01-01');
+
+    await row.click();
+    await page.getByLabel('Hours worked').fill('9');
+    await page.getByRole('button', { name: 'Save' }).click();
+
+    await expect(row).toContainText(/Fri, Jan 1.*9 h/);
+    await expect(page.getByTestId('work-log-day-2027-01-01')).toContainText('120k');
+  });
+}
+
+for (const [language, text, backLabel, closeLabel] of [
+  ['en', english, 'Back', 'Close'],
+  ['ko', korean, '뒤로', '닫기'],
+]) {
+  for (const width of [320, 360]) {
+    test(`screenshots in ${language} at ${width}`, async ({ openApp }) => {
+      const viewport = { width, height: 740 };
+      const page = await openWorkLog(openApp, buildYearOfEntries(), { language, viewport });
+      const capturePage = (name) => saveScreenshot(page, `work-log-${name}-${language}-${width}`);
+      const clickButton = (name) => page.getByRole('button', { name, exact: true }).click();
+
+      await capturePage('month');
+      await page.getByTestId('work-log-total-net').click();
+      await capturePage('net-pay');
+      await clickButton(closeLabel);
+      await clickButton(text.month.showList);
+      await capturePage('list');
+
+      await clickButton(text.addEntry);
+      await page.getByRole('radio', { name: '평택 예시건설 2공구' }).click();
+      await capturePage('form');
+      await page.getByText(text.form.isPaid).scrollIntoViewIfNeeded();
+      await capturePage('form-pay');
+      await clickButton(backLabel);
+      await page.getByTestId('confirm-dialog-confirm').click();
+
+      for (const tool of ['statistics', 'statement']) {
+        await page.getByTestId(`work-log-open-${tool}`).click();
+        await capturePage(tool);
+        await clickButton(backLabel);
+      }
+
+      await page.getByTestId('work-log-open-unpaid').click();
+      await capturePage('unpaid');
+      await clickButton(text.unpaid.rightsAction);
+      await capturePage('rights');
+      await clickButton(backLabel);
+      await clickButton(backLabel);
+
+      await page.getByTestId('work-log-open-backup').click();
+      await capturePage('backup');
+      const fileChooser = page.waitForEvent('filechooser');
+      await clickButton(text.backup.pickFile);
+      await (await fileChooser).setFiles(BACKUP_PATH);
+      await expect(page.getByTestId('work-log-restore-preview')).toBeVisible();
+      await capturePage('restore');
+    });
+  }
+}
