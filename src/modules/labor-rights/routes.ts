@@ -1,5 +1,9 @@
 import type { ScreenRegistry } from '@/lib/navigation';
 
-export type LaborRightsRoutes = Record<never, undefined>;
+import { LaborRightsScreen } from './screens/LaborRightsScreen';
 
-export const laborRightsScreens: ScreenRegistry<LaborRightsRoutes> = {};
+export type LaborRightsRoutes = { LaborRights: undefined };
+
+export const laborRightsScreens: ScreenRegistry<LaborRightsRoutes> = {
+  LaborRights: () => LaborRightsScreen,
+};

@@ -1,3 +1,5 @@
 export { type WorkLogRoutes, workLogScreens } from './routes';
-export const WorkLogScreen = (): null => null;
-export const workLogReducers = {};
+export { WorkLogScreen } from './screens/WorkLogScreen';
+export { countWorkEntries } from './services/monthStorage';
+export { LATEST_PAY_RATES } from './services/payRates';
+export { eraseWorkLog, workLogReducers } from './services/workLogSlice';

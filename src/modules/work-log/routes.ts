@@ -1,5 +1,25 @@
 import type { ScreenRegistry } from '@/lib/navigation';
 
-export type WorkLogRoutes = Record<never, undefined>;
+import { UnpaidWagesScreen } from './screens/UnpaidWagesScreen';
+import { WorkEntryFormScreen } from './screens/WorkEntryFormScreen';
+import { WorkLogBackupScreen } from './screens/WorkLogBackupScreen';
+import { WorkStatementScreen } from './screens/WorkStatementScreen';
+import { WorkStatisticsScreen } from './screens/WorkStatisticsScreen';
+import type { WorkEntry } from './services/workEntry';
 
-export const workLogScreens: ScreenRegistry<WorkLogRoutes> = {};
+export type WorkLogRoutes = {
+  /** Edits `entry` if given, and otherwise adds an entry on `date`. */
+  WorkEntryForm: { date: string; entry?: WorkEntry };
+  UnpaidWages: undefined;
+  WorkStatistics: undefined;
+  WorkStatement: undefined;
+  WorkLogBackup: undefined;
+};
+
+export const workLogScreens: ScreenRegistry<WorkLogRoutes> = {
+  WorkEntryForm: () => WorkEntryFormScreen,
+  UnpaidWages: () => UnpaidWagesScreen,
+  WorkStatistics: () => WorkStatisticsScreen,
+  WorkStatement: () => WorkStatementScreen,
+  WorkLogBackup: () => WorkLogBackupScreen,
+};
