@@ -1,5 +1,23 @@
+import type { EssentialItem } from '@/lib/api';
 import type { ScreenRegistry } from '@/lib/navigation';
 
-export type EssentialsRoutes = Record<never, undefined>;
+import type { EssentialCategory } from './categories';
+import { EssentialFormScreen } from './screens/EssentialFormScreen';
+import { EssentialItemsScreen } from './screens/EssentialItemsScreen';
+import { EssentialsScreen } from './screens/EssentialsScreen';
+import { ManageEssentialsScreen } from './screens/ManageEssentialsScreen';
 
-export const essentialsScreens: ScreenRegistry<EssentialsRoutes> = {};
+export type EssentialsRoutes = {
+  Essentials: undefined;
+  EssentialItems: { category: EssentialCategory };
+  ManageEssentials: undefined;
+  /** Edits `item`, or adds one to `category`. */
+  EssentialForm: { category: EssentialCategory; item?: EssentialItem };
+};
+
+export const essentialsScreens: ScreenRegistry<EssentialsRoutes> = {
+  Essentials: () => EssentialsScreen,
+  EssentialItems: () => EssentialItemsScreen,
+  ManageEssentials: () => ManageEssentialsScreen,
+  EssentialForm: () => EssentialFormScreen,
+};

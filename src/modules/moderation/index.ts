@@ -1,1 +1,3 @@
+export { ContentActionsSheet } from './components/ContentActionsSheet';
 export { type ModerationRoutes, moderationScreens } from './routes';
+export type { ContentTarget } from './types';

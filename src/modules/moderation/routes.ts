@@ -1,5 +1,23 @@
 import type { ScreenRegistry } from '@/lib/navigation';
 
-export type ModerationRoutes = Record<never, undefined>;
+import { AuditLogScreen } from './screens/AuditLogScreen';
+import { BlockedUsersScreen } from './screens/BlockedUsersScreen';
+import { OperatorHomeScreen } from './screens/OperatorHomeScreen';
+import { ReportQueueScreen } from './screens/ReportQueueScreen';
+import { SuspensionsScreen } from './screens/SuspensionsScreen';
 
-export const moderationScreens: ScreenRegistry<ModerationRoutes> = {};
+export type ModerationRoutes = {
+  BlockedUsers: undefined;
+  OperatorHome: undefined;
+  ReportQueue: undefined;
+  Suspensions: undefined;
+  AuditLog: undefined;
+};
+
+export const moderationScreens: ScreenRegistry<ModerationRoutes> = {
+  BlockedUsers: () => BlockedUsersScreen,
+  OperatorHome: () => OperatorHomeScreen,
+  ReportQueue: () => ReportQueueScreen,
+  Suspensions: () => SuspensionsScreen,
+  AuditLog: () => AuditLogScreen,
+};

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui';
+import { type ModerationCase, useDismissReportsMutation } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
+import { spacing } from '@/theme';
+
+import { useKeepContentHiddenMutation, useRestoreContentMutation } from '../services/decisionApi';
+import type { ActionStep, ContentTarget } from '../types';
+import { ConfirmedActionButton } from './ConfirmedActionButton';
+
+export interface FormRequest {
+  target: ContentTarget;
+  step: ActionStep;
+}
+
+export interface CaseActionsProps {
+  moderationCase: ModerationCase;
+  onOpenForm(request: FormRequest): void;
+}
+
+export function CaseActions({ moderationCase, onOpenForm }: CaseActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const [restoreContent] = useRestoreContentMutation();
+  const [dismissReports] = useDismissReportsMutation();
+  const [keepContentHidden] = useKeepContentHiddenMutation();
+  const { targetType, targetId, contentStatus, status } = moderationCase;
+  const request = { targetInput: { targetType, targetId } };
+
+  return (
+    <View style={styles.actions}>
+      <View style={styles.decisions}>
+        {contentStatus === 'hidden' ? (
+          <ConfirmedActionButton
+            action="restore"
+            sendRequest={() => restoreContent(request)}
+            style={styles.decision}
+          />
+        ) : (
+          <ConfirmedActionButton
+            action="dismiss"
+            sendRequest={() => dismissReports(request)}
+            style={styles.decision}
+          />
+        )}
+        {contentStatus === 'hidden' && status === 'open' && (
+          <ConfirmedActionButton
+            action="keepHidden"
+            variant="danger"
+            sendRequest={() => keepContentHidden(request)}
+            style={styles.decision}
+          />
+        )}
+        {contentStatus === 'visible' && (
+          <Button
+            size="small"
+            variant="danger"
+            label={t('moderation.hide.action')}
+            onPress={() => onOpenForm({ target: moderationCase, step: 'hide' })}
+            style={styles.decision}
+          />
+        )}
+      </View>
+      {moderationCase.authorNickname !== null && (
+        <Button
+          size="small"
+          variant="dangerText"
+          label={t('moderation.suspend.action')}
+          onPress={() => onOpenForm({ target: moderationCase, step: 'suspend' })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
+  decisions: { flexDirection: 'row', gap: spacing.sm },
+  decision: { flex: 1 },
+});
