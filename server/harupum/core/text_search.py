@@ -19,6 +19,7 @@ from sqlalchemy import (
     func,
     select,
     text,
+    true,
 )
 from sqlalchemy.orm import InstrumentedAttribute, MappedColumn, mapped_column
 
@@ -51,7 +52,7 @@ def create_search_index(table_name: str) -> Index:
 def match_keyword(search_text: SQLColumnExpression[str], keyword: str) -> ColumnElement[bool]:
     """Build an indexable condition: `search_text` contains every word of `keyword`.
 
-    `keyword` must not be blank. Use `filter_by_keyword` for an ordered, limited statement.
+    Use `filter_by_keyword` for an ordered, limited statement.
     """
     gram_conditions = [
         func.extract_search_grams(search_text).bool_op("@>")(func.extract_search_grams(word))
@@ -97,4 +98,4 @@ def _normalize_words(keyword: str) -> list[ColumnElement[str]]:
 
 
 def _contains_words(search_text: SQLColumnExpression[str], keyword: str) -> ColumnElement[bool]:
-    return and_(*(func.strpos(search_text, word) > 0 for word in _normalize_words(keyword)))
+    return and_(true(), *(func.strpos(search_text, word) > 0 for word in _normalize_words(keyword)))

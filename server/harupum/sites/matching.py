@@ -8,7 +8,7 @@ from sqlalchemy.orm import aliased
 
 from harupum.core.text_search import match_keyword
 from harupum.sites.models import Site
-from harupum.sites.names import normalize_site_name
+from harupum.sites.names import normalize_site_name, split_site_name
 
 MIN_COMPANY_KEY_LENGTH = 2
 # A shorter company name occurs by chance inside unrelated names: 대성 in 현대성우.
@@ -19,14 +19,14 @@ _NamedSite = aliased(Site, name="named_sites")
 
 def select_keyword_site_ids(keyword: str) -> Select[UUID]:
     """Select the sites with a name, current or merged, that holds every word of `keyword`."""
-    word_keys = " ".join(normalize_site_name(word) for word in keyword.split()).strip()
+    word_keys = " ".join(split_site_name(keyword))
     condition = match_keyword(_NamedSite.search_text, word_keys) if word_keys else false()
     return select(_NamedSite.canonical_id).where(condition)
 
 
 def select_company_site_ids(company: str) -> Select[UUID]:
     """Select the sites named after `company`, and those named exactly as its leading words."""
-    leading_keys = [normalize_site_name(words) for words in accumulate(company.split())]
+    leading_keys = list(accumulate(split_site_name(company)))
     return select(_NamedSite.canonical_id).where(
         _contains_company_key(normalize_site_name(company)) | _NamedSite.name_key.in_(leading_keys)
     )
