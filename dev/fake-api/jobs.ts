@@ -96,8 +96,8 @@ function createSampleSources(): JobSourceStatus[] {
   };
   return [
     { provider: 'work24', isEnabled: true, lastRun: successfulRun },
-    { provider: 'saramin', isEnabled: true, lastRun: null },
-    { provider: 'jobaba', isEnabled: false, lastRun: null },
+    { provider: 'saramin', isEnabled: true },
+    { provider: 'jobaba', isEnabled: false },
   ];
 }
 

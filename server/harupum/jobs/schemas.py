@@ -75,7 +75,7 @@ class JobSourceRunSchema(CamelCaseSchema):
 class JobSourceStatusSchema(CamelCaseSchema):
     provider = fields.Enum(JobProvider, by_value=True, required=True)
     is_enabled = fields.Boolean(required=True)
-    last_run = fields.Nested(JobSourceRunSchema, required=True, allow_none=True)
+    last_run = fields.Nested(JobSourceRunSchema)
 
 
 JobPageSchema = create_page_schema(JobSchema)

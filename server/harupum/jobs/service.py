@@ -67,18 +67,14 @@ def get_job(job_id: UUID) -> Job:
 
 def list_source_statuses() -> list[dict[str, Any]]:
     enabled_providers = {source.provider for source in get_job_sources()}
-    states = db.session.scalars(
-        select(JobSourceState).where(JobSourceState.last_run_at.is_not(None))
-    )
-    states_by_provider = {state.provider: state for state in states}
-    return [
-        {
-            "provider": provider,
-            "is_enabled": provider in enabled_providers,
-            "last_run": states_by_provider.get(provider),
-        }
+    statuses: dict[JobProvider, dict[str, Any]] = {
+        provider: {"provider": provider, "is_enabled": provider in enabled_providers}
         for provider in JobProvider
-    ]
+    }
+    finished_states = select(JobSourceState).where(JobSourceState.last_run_at.is_not(None))
+    for state in db.session.scalars(finished_states):
+        statuses[state.provider]["last_run"] = state
+    return list(statuses.values())
 
 
 def _build_job(

@@ -67,7 +67,7 @@ def test_moderator_sees_the_last_run_of_each_source(moderator_client):
     work24, saramin, jobaba = moderator_client.get("/job-sources").json["items"]
 
     assert work24["lastRun"]["error"] == "API error 002"
-    assert saramin == {"provider": "saramin", "isEnabled": False, "lastRun": None}
+    assert saramin == {"provider": "saramin", "isEnabled": False}
     assert jobaba["lastRun"] == {
         "startedAt": "2027-01-08T03:00:00+00:00",
         "error": None,

@@ -1262,7 +1262,7 @@ export type JobSourceRun = {
 };
 export type JobSourceStatus = {
   isEnabled: boolean;
-  lastRun: (object | null) | JobSourceRun;
+  lastRun?: JobSourceRun;
   provider: 'work24' | 'saramin' | 'jobaba';
 };
 export type JobSourceStatusPage = {
