@@ -45,7 +45,7 @@ def get_post(viewer: User | None, post_id: UUID) -> dict[str, Any]:
 
 
 def create_post(author: User, *, image_ids: Sequence[UUID] = (), **values: Any) -> dict[str, Any]:
-    """Create a post from the validated `values` of `PostCreateSchema` and grant its tickets."""
+    """Create a post from the validated `values` of `PostInputSchema` and grant its tickets."""
     lock_member(author.id)
     post = Post(author_id=author.id, site_id=_resolve_site_id(values.get("site_name")), **values)
     with maintain_site_aggregates(author.id, [post.site_id]):

@@ -70,7 +70,7 @@ class PostUpdateSchema(CamelCaseSchema):
         return values | {"site_name": None} if values.get("site_name") == "" else values
 
 
-class PostCreateSchema(PostUpdateSchema):
+class PostInputSchema(PostUpdateSchema):
     board = fields.Enum(Board, by_value=True, required=True)
     title = _create_title_field(required=True)
     body = _create_body_field(required=True)
@@ -141,7 +141,7 @@ class CreatedPostSchema(PostSchema):
     tickets_earned = fields.Integer(required=True)
 
 
-class CommentCreateSchema(CamelCaseSchema):
+class CommentInputSchema(CamelCaseSchema):
     post_id = fields.UUID(required=True)
     body = PublicText(max_length=1000, required=True)
 

@@ -99,7 +99,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/comments`,
           method: 'POST',
-          body: queryArg.commentCreate,
+          body: queryArg.commentInput,
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
@@ -519,7 +519,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/posts`,
           method: 'POST',
-          body: queryArg.postCreate,
+          body: queryArg.postInput,
           headers: {
             'Idempotency-Key': queryArg['Idempotency-Key'],
           },
@@ -703,7 +703,7 @@ export type CreateCheckinApiArg = {
 export type CreateCommentApiResponse = /** status 201 Created */ CreatedComment;
 export type CreateCommentApiArg = {
   'Idempotency-Key'?: string;
-  commentCreate: CommentCreate;
+  commentInput: CommentInput;
 };
 export type DeleteCommentApiResponse = unknown;
 export type DeleteCommentApiArg = {
@@ -925,7 +925,7 @@ export type ListPostsApiArg = {
 export type CreatePostApiResponse = /** status 201 Created */ CreatedPost;
 export type CreatePostApiArg = {
   'Idempotency-Key'?: string;
-  postCreate: PostCreate;
+  postInput: PostInput;
 };
 export type DeletePostApiResponse = unknown;
 export type DeletePostApiArg = {
@@ -1083,7 +1083,7 @@ export type CreatedComment = {
   status: 'visible' | 'hidden' | 'deleted';
   ticketsEarned: number;
 };
-export type CommentCreate = {
+export type CommentInput = {
   body: string;
   postId: string;
 };
@@ -1497,7 +1497,7 @@ export type CreatedPost = {
   title: string;
   updatedAt: string;
 };
-export type PostCreate = {
+export type PostInput = {
   board: 'review' | 'free' | 'qna' | 'tip';
   body: string;
   breaksKept?: boolean | null;

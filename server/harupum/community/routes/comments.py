@@ -9,7 +9,7 @@ from harupum.accounts.auth import (
     require_member,
 )
 from harupum.community import comments
-from harupum.community.schemas import CommentCreateSchema, CommentPageSchema, CreatedCommentSchema
+from harupum.community.schemas import CommentInputSchema, CommentPageSchema, CreatedCommentSchema
 from harupum.core.api import ApiBlueprint
 from harupum.core.idempotency import idempotent
 from harupum.core.pagination import Page, PageQuerySchema
@@ -30,7 +30,7 @@ def list_comments(query: dict[str, Any], post_id: UUID) -> Page[Any]:
 @blueprint.post("/comments")
 @require_active_member
 @idempotent
-@blueprint.arguments(CommentCreateSchema)
+@blueprint.arguments(CommentInputSchema)
 @blueprint.response(201, CreatedCommentSchema)
 @limit_per_member("10/minute")
 def create_comment(values: dict[str, Any]) -> dict[str, Any]:

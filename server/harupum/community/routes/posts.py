@@ -16,7 +16,7 @@ from harupum.community.post_lists import render_own_posts, render_posts
 from harupum.community.schemas import (
     CreatedPostSchema,
     LikeStateSchema,
-    PostCreateSchema,
+    PostInputSchema,
     PostQuerySchema,
     PostSchema,
     PostSummaryPageSchema,
@@ -51,7 +51,7 @@ def list_my_posts(query: dict[str, Any]) -> Response:
 @blueprint.post("/posts")
 @require_active_member
 @idempotent
-@blueprint.arguments(PostCreateSchema)
+@blueprint.arguments(PostInputSchema)
 @blueprint.response(201, CreatedPostSchema)
 @limit_per_member("20/day")
 def create_post(values: dict[str, Any]) -> dict[str, Any]:
