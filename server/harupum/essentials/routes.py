@@ -23,12 +23,12 @@ def list_essentials(query: dict[str, Any]) -> Page[EssentialItem]:
     return service.list_items(**query)
 
 
-@blueprint.get("/essentials/images/<file_name>")
+@blueprint.get("/essentials/images/<image_name>")
 @blueprint.response(200, {"type": "string", "format": "binary"}, content_type="image/jpeg")
-def get_essential_image(file_name: str) -> Response:
+def get_essential_image(image_name: str) -> Response:
     """Return the image of an item."""
-    service.require_item_image(file_name)
-    return send_image(file_name, ImageSize.THUMBNAIL)
+    service.require_item_image(image_name)
+    return send_image(image_name, ImageSize.THUMBNAIL)
 
 
 @blueprint.post("/essentials")

@@ -198,7 +198,7 @@ const injectedRtkApi = api
       }),
       getEssentialImage: build.query<GetEssentialImageApiResponse, GetEssentialImageApiArg>({
         query: (queryArg) => ({
-          url: `/essentials/images/${encodeURIComponent(String(queryArg.fileName))}`,
+          url: `/essentials/images/${encodeURIComponent(String(queryArg.imageName))}`,
         }),
         providesTags: ['essentials'],
       }),
@@ -759,7 +759,7 @@ export type CreateEssentialApiArg = {
 };
 export type GetEssentialImageApiResponse = /** status 200 OK */ Blob;
 export type GetEssentialImageApiArg = {
-  fileName: string;
+  imageName: string;
 };
 export type DeleteEssentialApiResponse = unknown;
 export type DeleteEssentialApiArg = {
