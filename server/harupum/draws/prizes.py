@@ -15,9 +15,11 @@ from harupum.draws.vouchers import assign_vouchers, lock_stock
 
 
 def list_prizes(
-    member_id: UUID, is_claimed: bool | None, cursor: str | None, limit: int
+    member_id: UUID, week_id: str | None, is_claimed: bool | None, cursor: str | None, limit: int
 ) -> Page[DrawWinner]:
     statement = _select_prizes(member_id)
+    if week_id is not None:
+        statement = statement.where(DrawWinner.week_id == week_id)
     if is_claimed is not None:
         statement = statement.where(DrawWinner.claimed_at.is_not(None) == is_claimed)
     return fetch_page(statement, [DrawWinner.week_id, DrawWinner.id], cursor, limit)

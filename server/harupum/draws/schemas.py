@@ -65,6 +65,7 @@ class PrizeSchema(CamelCaseSchema):
 
 
 class PrizeQuerySchema(PageQuerySchema):
+    week_id = Text(max_length=len("2027-W01"), load_default=None, allow_none=False)
     is_claimed = fields.Boolean(load_default=None, allow_none=False)
 
 

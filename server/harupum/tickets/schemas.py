@@ -13,7 +13,6 @@ class TicketWeekSchema(CamelCaseSchema):
     week_id = fields.String(required=True)
     closes_at = fields.DateTime(required=True)
     ticket_count = fields.Integer(required=True)
-    today = fields.Date(required=True)
     has_checked_in_today = fields.Boolean(required=True)
     post_tickets = fields.Nested(DailyProgressSchema, required=True)
     comment_tickets = fields.Nested(DailyProgressSchema, required=True)

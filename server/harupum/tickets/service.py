@@ -41,7 +41,6 @@ class TicketWeek:
     week_id: str
     closes_at: datetime
     ticket_count: int
-    today: date
     has_checked_in_today: bool
     post_tickets: DailyProgress
     comment_tickets: DailyProgress
@@ -78,8 +77,7 @@ def delete_member_tickets(member_id: UUID) -> None:
 def get_ticket_week(member_id: UUID) -> TicketWeek:
     now = get_utc_now()
     week = get_open_week(now)
-    today = to_korea_date(now)
-    daily_counts = _count_daily_tickets(member_id, today)
+    daily_counts = _count_daily_tickets(member_id, to_korea_date(now))
     ticket_count = db.session.scalars(
         select(func.count()).where(Ticket.user_id == member_id, Ticket.week_id == week.id)
     ).one()
@@ -87,7 +85,6 @@ def get_ticket_week(member_id: UUID) -> TicketWeek:
         week_id=week.id,
         closes_at=week.closes_at,
         ticket_count=ticket_count,
-        today=today,
         has_checked_in_today=daily_counts[TicketReason.CHECKIN] > 0,
         post_tickets=_get_daily_progress(TicketReason.POST, daily_counts),
         comment_tickets=_get_daily_progress(TicketReason.COMMENT, daily_counts),

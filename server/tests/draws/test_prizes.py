@@ -50,6 +50,14 @@ def test_unclaimed_filter_omits_a_claimed_prize(winner_client):
     assert winner_client.get("/prizes?isClaimed=false").json["items"] == []
 
 
+def test_week_filter_omits_the_prizes_of_other_weeks(winner_client, member):
+    create_settled_draw([member], week=WEEK.add_weeks(1))
+
+    prizes = winner_client.get("/prizes?weekId=2027-W01").json["items"]
+
+    assert [prize["weekId"] for prize in prizes] == ["2027-W01"]
+
+
 def test_no_one_else_can_claim_a_prize(winner_client, other_member_client, moderator_client):
     path = f"/prizes/{get_prize(winner_client)['id']}/claim"
 

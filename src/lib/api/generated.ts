@@ -575,6 +575,7 @@ const injectedRtkApi = api
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
+            weekId: queryArg.weekId,
             isClaimed: queryArg.isClaimed,
           },
         }),
@@ -958,6 +959,7 @@ export type ListPrizesApiResponse = /** status 200 OK */ PrizePage;
 export type ListPrizesApiArg = {
   cursor?: string;
   limit?: number;
+  weekId?: string;
   isClaimed?: boolean;
 };
 export type ClaimPrizeApiResponse = /** status 200 OK */ Prize;
@@ -1067,7 +1069,6 @@ export type TicketWeek = {
   hasCheckedInToday: boolean;
   postTickets: DailyProgress;
   ticketCount: number;
-  today: string;
   weekId: string;
 };
 export type CreatedComment = {

@@ -1,2 +1,3 @@
+export { useHasUnclaimedPrize } from './hooks/useHasUnclaimedPrize';
 export { type TicketsRoutes, ticketsScreens } from './routes';
-export const TicketsScreen = (): null => null;
+export { TicketsScreen } from './screens/TicketsScreen';
