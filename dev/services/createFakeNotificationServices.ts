@@ -1,4 +1,5 @@
 import type {
+  BackgroundScheduler,
   LocalNotification,
   NotificationPresenter,
   NotificationPressListener,
@@ -28,6 +29,10 @@ export interface FakeNotificationPresenter extends NotificationPresenter {
   settingsOpenCount: number;
   dismissCount: number;
   pressNotification(notification: LocalNotification): void;
+}
+
+export interface FakeBackgroundScheduler extends BackgroundScheduler {
+  isScheduled: boolean;
 }
 
 export interface FakeNotificationServices extends NotificationServices {
@@ -103,6 +108,19 @@ export function createFakeNotificationPresenter(): FakeNotificationPresenter {
     },
   };
   return presenter;
+}
+
+export function createFakeBackgroundScheduler(): FakeBackgroundScheduler {
+  const scheduler: FakeBackgroundScheduler = {
+    isScheduled: false,
+    async scheduleTask() {
+      scheduler.isScheduled = true;
+    },
+    async cancelTask() {
+      scheduler.isScheduled = false;
+    },
+  };
+  return scheduler;
 }
 
 export function createFakeNotificationServices(): FakeNotificationServices {

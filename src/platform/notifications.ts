@@ -1,10 +1,7 @@
-export type NotificationType = 'incentive' | 'reply' | 'moderation' | 'drawResult';
+import type { Notification } from '@/lib/api';
 
-/** A notification row of the signed-in member. It holds no post or comment text. */
-export interface PushMessage {
-  id: string;
-  type: NotificationType;
-}
+/** A notification of the signed-in member. It holds no post or comment text. */
+export type PushMessage = Notification;
 
 /** The gateway treats `message` as delivered once the returned promise resolves. */
 export type PushListener = (message: PushMessage) => Promise<void>;
@@ -17,6 +14,12 @@ export interface PushGateway {
   onReceive(listener: PushListener): () => void;
 }
 
+/** Has the operating system run the background task periodically. Both calls are idempotent. */
+export interface BackgroundScheduler {
+  scheduleTask(): Promise<void>;
+  cancelTask(): Promise<void>;
+}
+
 /** String pairs that the operating system stores with a notification and returns on a press. */
 export type NotificationData = Record<string, string>;
 
@@ -26,7 +29,7 @@ export interface LocalNotification {
   title: string;
   body: string;
   /** The Android channel. `name` is shown in the system settings. */
-  channel: { id: NotificationType; name: string };
+  channel: { id: string; name: string };
   data: NotificationData;
 }
 

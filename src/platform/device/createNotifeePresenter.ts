@@ -22,6 +22,11 @@ function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
   );
 }
 
+/** On Android, notifee parses the title and the body as HTML. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
+}
+
 /** Call once, from the entry file: notifee requires its background handler outside React. */
 export function createNotifeePresenter(): NotificationPresenter {
   let pressListener: NotificationPressListener | null = null;
@@ -57,12 +62,14 @@ export function createNotifeePresenter(): NotificationPresenter {
       const channelId = await notifee.createChannel({
         ...channel,
         importance: AndroidImportance.HIGH,
+        sound: 'default',
       });
       await notifee.displayNotification({
         id,
-        title,
-        body,
+        title: escapeText(title),
+        body: escapeText(body),
         data,
+        ios: { sound: 'default' },
         android: {
           channelId,
           smallIcon: ANDROID_SMALL_ICON,

@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Chip, FormTextField, Sheet, useConfirm } from '@/components/ui';
+import { useTranslation } from '@/lib/i18n';
+import { formatInteger, formatWon } from '@/lib/money';
+
+import type { SaveAlertPrefs } from '../hooks/useAlertPrefs';
+import { createMinAmountFormSchema } from '../services/formSchemas';
+
+const SUGGESTED_AMOUNTS_WON = [null, 10_000, 30_000, 50_000];
+
+interface MinAmountSheetProps {
+  minAmountWon: number | null;
+  onSave: SaveAlertPrefs;
+  onClose(): void;
+}
+
+function toFieldText(amountWon: number | null): string {
+  return amountWon === null ? '' : formatInteger(amountWon);
+}
+
+export function MinAmountSheet({ minAmountWon, onSave, onClose }: MinAmountSheetProps): ReactNode {
+  const translator = useTranslation();
+  const confirm = useConfirm();
+  const { t, language } = translator;
+  const { control, formState, handleSubmit, setError, setValue } = useForm({
+    resolver: zodResolver(createMinAmountFormSchema(translator)),
+    defaultValues: { minAmountWon: toFieldText(minAmountWon) },
+  });
+  const { isDirty, isSubmitting } = formState;
+
+  const submitAmount = handleSubmit(async (changes) => {
+    const refusalMessage = await onSave(changes);
+    if (refusalMessage === null) onClose();
+    else setError('minAmountWon', { message: refusalMessage });
+  });
+
+  async function confirmClose(): Promise<void> {
+    const shouldClose =
+      !isDirty ||
+      isSubmitting ||
+      (await confirm({
+        title: t('common.discardTitle'),
+        message: t('common.discardMessage'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.keepEditing'),
+        destructive: true,
+      }));
+    if (shouldClose) onClose();
+  }
+
+  function selectAmount(amountWon: number | null): void {
+    setValue('minAmountWon', toFieldText(amountWon), { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('notifications.settings.minAmount')}
+      onClose={confirmClose}
+      footer={<Button label={t('common.save')} loading={isSubmitting} onPress={submitAmount} />}
+    >
+      <FormTextField
+        control={control}
+        name="minAmountWon"
+        label={t('notifications.amount')}
+        hint={t('notifications.settings.minAmountHint')}
+        placeholder={t('notifications.settings.anyAmount')}
+        suffix={t('notifications.won')}
+        inputMode="numeric"
+        returnKeyType="done"
+        onSubmitEditing={submitAmount}
+      />
+      <View style={styles.suggestions}>
+        {SUGGESTED_AMOUNTS_WON.map((amountWon) => (
+          <Chip
+            key={String(amountWon)}
+            label={amountWon ? formatWon(amountWon, language) : t('notifications.settings.anyAmount')}
+            onPress={() => selectAmount(amountWon)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,82 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+
+import { PagedList } from '@/components/PagedList';
+import { Button, DetailScreen, EmptyState, IconButton, SectionHeading, useToast } from '@/components/ui';
+import { api } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
+import type { ScreenProps } from '@/lib/navigation';
+import { usePagedQuery } from '@/lib/server-data';
+import { useNow } from '@/lib/useNow';
+import { MemberOnly } from '@/modules/auth';
+
+import { NotificationRow } from '../components/NotificationRow';
+import { useUnreadCount } from '../hooks/useUnreadCount';
+
+export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <DetailScreen
+      title={t('notifications.inbox.title')}
+      actions={
+        <IconButton
+          icon={Settings}
+          label={t('notifications.settings.title')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+      }
+    >
+      <MemberOnly>
+        <NotificationList />
+      </MemberOnly>
+    </DetailScreen>
+  );
+}
+
+function NotificationList(): ReactNode {
+  const { t, describeError } = useTranslation();
+  const showToast = useToast();
+  const now = useNow();
+  const unreadCount = useUnreadCount();
+  const query = usePagedQuery(api.endpoints.listNotifications, {}, { tag: 'notifications', isCached: true });
+  const [markAllNotificationsRead, { isLoading }] = api.endpoints.markAllNotificationsRead.useMutation();
+
+  async function markAllRead(): Promise<void> {
+    const { error } = await markAllNotificationsRead();
+    if (error) showToast({ message: describeError(error) });
+  }
+
+  return (
+    <PagedList
+      query={query}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <NotificationRow notification={item} now={now} />}
+      header={
+        unreadCount > 0 && (
+          <SectionHeading
+            title={t('notifications.inbox.unreadCount', { count: unreadCount })}
+            trailing={
+              <Button
+                size="small"
+                variant="text"
+                icon={CheckCheck}
+                label={t('notifications.inbox.markAllRead')}
+                loading={isLoading}
+                onPress={markAllRead}
+              />
+            }
+          />
+        )
+      }
+      empty={
+        <EmptyState
+          icon={Bell}
+          title={t('notifications.inbox.emptyTitle')}
+          message={t('notifications.inbox.emptyMessage')}
+        />
+      }
+    />
+  );
+}
