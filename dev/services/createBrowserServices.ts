@@ -1,10 +1,12 @@
 import { createServerServices } from '@/bootstrap/createServerServices';
+import { createServerPushGateway } from '@/modules/notifications';
 import type { ConnectivityService, PlatformServices, SecureStorage } from '@/platform';
 
 import { browserFiles } from './browserFiles';
 import { browserPhotos } from './browserPhotos';
+import { createBannerPresenter } from './createBannerPresenter';
 import { createFakeLocation } from './createFakeDeviceServices';
-import { createFakeNotificationServices } from './createFakeNotificationServices';
+import { createFakeBackgroundScheduler } from './createFakeNotificationServices';
 import { fakeDateTimePicker } from './fakeDateTimePicker';
 import { loadBrowserFonts } from './loadBrowserFonts';
 
@@ -27,14 +29,16 @@ const secureStorage: SecureStorage = {
 
 export function createBrowserServices(apiUrl: string): PlatformServices {
   loadBrowserFonts();
+  const serverServices = createServerServices(apiUrl);
   return {
-    ...createFakeNotificationServices(),
-    ...createServerServices(apiUrl),
+    ...serverServices,
     connectivity,
     dateTimePicker: fakeDateTimePicker,
     files: browserFiles,
     location: createFakeLocation(),
+    notificationPresenter: createBannerPresenter(),
     photos: browserPhotos,
+    pushGateway: createServerPushGateway({ ...serverServices, secureStorage }, createFakeBackgroundScheduler()),
     secureStorage,
   };
 }

@@ -6,12 +6,12 @@ import { displayMessage, type ServerPushGateway } from '@/modules/notifications'
 import type { NotificationPresenter } from '@/platform';
 import { BACKGROUND_TASK_NAME } from '@/platform/device/backgroundScheduler';
 
-export interface BackgroundTaskServices {
+interface BackgroundTaskServices {
   pushGateway: ServerPushGateway;
   notificationPresenter: NotificationPresenter;
 }
 
-/** Call at the entry file's top level: a background launch has no React tree and no store. */
+/** Call while the entry file loads: a background launch has no React tree and no store. */
 export function defineBackgroundTask({
   pushGateway,
   notificationPresenter,

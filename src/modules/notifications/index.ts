@@ -1,4 +1,10 @@
+export { NotificationListener } from './components/NotificationListener';
+export { useUnreadCount } from './hooks/useUnreadCount';
 export { type NotificationsRoutes, notificationsScreens } from './routes';
-export const startNotificationsListeners = (): void => undefined;
-export const NotificationListener = (): null => null;
-export const useUnreadCount = (): number => 0;
+export {
+  createServerPushGateway,
+  type ServerPushGateway,
+  type ServerPushServices,
+} from './services/createServerPushGateway';
+export { displayMessage } from './services/displayMessage';
+export { startNotificationsListeners } from './services/listeners';

@@ -8,11 +8,12 @@ import { Button, ChipGroup, DetailScreen, Field, FormTextField, Notice, useDisca
 import { getRefusedFields } from '@/lib/api';
 import { useIsOnline } from '@/lib/app-status';
 import { useTranslation } from '@/lib/i18n';
+import { INDUSTRIES } from '@/lib/industries';
 import type { ScreenProps } from '@/lib/navigation';
 import { useKoreaDate } from '@/lib/useKoreaDate';
 
 import { usePublishNotice } from '../hooks/usePublishNotice';
-import { createNoticeFormSchema, INDUSTRIES } from '../services/formSchemas';
+import { createNoticeFormSchema } from '../services/formSchemas';
 
 const FIELD_NAMES = ['site', 'industry', 'region', 'amountWon', 'validDate'] as const;
 

@@ -6,6 +6,10 @@ import type { BackgroundScheduler, PushGateway, PushListener, RealtimeClient } f
 import { deliverMessages } from './deliverMessages';
 import { createPushApi, type PushApi, type PushApiServices } from './pushApi';
 
+export interface ServerPushServices extends PushApiServices {
+  realtime: RealtimeClient;
+}
+
 export interface ServerPushGateway extends PushGateway {
   /** For the background task: delivers to `listener` instead of the `onReceive` listeners. */
   deliverPendingMessages(listener: PushListener): Promise<void>;
@@ -27,7 +31,7 @@ function subscribeToTriggers(realtime: RealtimeClient, onTrigger: () => void): (
 
 /** Creates the gateway that fetches from Harupum's own server. */
 export function createServerPushGateway(
-  services: PushApiServices & { realtime: RealtimeClient },
+  services: ServerPushServices,
   scheduler: BackgroundScheduler,
 ): ServerPushGateway {
   const listeners = new Set<PushListener>();

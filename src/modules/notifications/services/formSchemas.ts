@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { IncentiveNoticeInput } from '@/lib/api';
 import type { Translator } from '@/lib/i18n';
+import { INDUSTRIES } from '@/lib/industries';
 import { getKoreaDate, toKoreaTime } from '@/lib/korea-time';
 import { formatWon, parseWon } from '@/lib/money';
 import { hasLengthBetween, normalizeText } from '@/lib/text';
@@ -11,8 +12,6 @@ const MAX_INCENTIVE_WON = 2_000_000;
 const MAX_SITE_LENGTH = 60;
 const MAX_VALID_DAYS = 365;
 export const MAX_ALERT_REGIONS = 20;
-
-export const INDUSTRIES = ['construction', 'logistics', 'manufacturing', 'delivery', 'cleaning'] as const;
 
 export interface NoticeFormValues {
   site: string;
