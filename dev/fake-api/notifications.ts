@@ -1,6 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { AlertPrefs, IncentiveNoticeInput, IncentiveReach, Notification, PublishedIncentive, UnreadCount } from '@/lib/api';
+import type {
+  AlertPrefs,
+  IncentiveNoticeInput,
+  IncentiveReach,
+  Notification,
+  PublishedIncentive,
+  UnreadCount,
+} from '@/lib/api';
 import { getKoreaDate } from '@/lib/korea-time';
 import type { PushListener } from '@/platform';
 
@@ -15,13 +22,11 @@ interface FakeNotificationsData {
   memberCount: number;
 }
 
-export function createFakeNotification(fields: Pick<Notification, 'type'> & Partial<Notification>): Notification {
+export function createFakeNotification(
+  fields: Pick<Notification, 'type'> & Partial<Notification>,
+): Notification {
   return {
     id: randomUUID(),
-    incentive: null,
-    reply: null,
-    moderation: null,
-    drawResult: null,
     actorNickname: null,
     isRead: false,
     isExpired: false,
@@ -45,7 +50,12 @@ export function createFakeNotice(fields: Partial<PublishedIncentive> = {}): Publ
   };
 }
 
-export function createFakeIncentiveAlert({ id, site, amountWon, validDate }: PublishedIncentive): Notification {
+export function createFakeIncentiveAlert({
+  id,
+  site,
+  amountWon,
+  validDate,
+}: PublishedIncentive): Notification {
   return createFakeNotification({
     type: 'incentive',
     incentive: { noticeId: id, site, amountWon, validDate },
@@ -55,7 +65,13 @@ export function createFakeIncentiveAlert({ id, site, amountWon, validDate }: Pub
 /** `onAlert` receives the alert of each published notice, whatever the preferences are. */
 export function createFakeNotifications(onAlert?: PushListener): FakeModule<FakeNotificationsData> {
   const data: FakeNotificationsData = {
-    alertPrefs: { incentives: false, minAmountWon: null, regions: [], drawResults: true, replies: true },
+    alertPrefs: {
+      incentives: false,
+      minAmountWon: null,
+      regions: [],
+      drawResults: true,
+      replies: true,
+    },
     inbox: [],
     notices: [createFakeNotice()],
     memberCount: 1,
@@ -80,7 +96,10 @@ export function createFakeNotifications(onAlert?: PushListener): FakeModule<Fake
         return body;
       },
       'GET /incentives': (request) =>
-        paginateItems(data.notices.filter(({ status }) => status === 'valid'), request),
+        paginateItems(
+          data.notices.filter(({ status }) => status === 'valid'),
+          request,
+        ),
       'GET /incentives/history': (request) => paginateItems(data.notices, request),
       'GET /incentives/reach': (): IncentiveReach => ({ memberCount: data.memberCount }),
       'GET /incentives/{noticeId}': ({ params }) => getItemById(data.notices, params.noticeId),

@@ -21,7 +21,11 @@ function createBanner({ channel, title, body }: LocalNotification): HTMLElement 
     border-radius: ${radii.sheet}px; box-shadow: ${shadows.dialog.boxShadow}; cursor: pointer;
     background: ${colors.inverseSurface}; color: ${colors.onInverse};
     font: 14px/20px system-ui; text-align: left`;
-  for (const [tagName, text] of Object.entries({ small: channel.name, strong: title, span: body })) {
+  for (const [tagName, text] of Object.entries({
+    small: channel.name,
+    strong: title,
+    span: body,
+  })) {
     banner.appendChild(document.createElement(tagName)).textContent = text;
   }
   return banner;

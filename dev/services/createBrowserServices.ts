@@ -38,7 +38,10 @@ export function createBrowserServices(apiUrl: string): PlatformServices {
     location: createFakeLocation(),
     notificationPresenter: createBannerPresenter(),
     photos: browserPhotos,
-    pushGateway: createServerPushGateway({ ...serverServices, secureStorage }, createFakeBackgroundScheduler()),
+    pushGateway: createServerPushGateway(
+      { ...serverServices, secureStorage },
+      createFakeBackgroundScheduler(),
+    ),
     secureStorage,
   };
 }

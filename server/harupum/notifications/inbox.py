@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, case, exists, func, select, update
+from sqlalchemy import ColumnElement, Row, Select, exists, func, select, update
 
 from harupum.accounts.blocks import is_not_blocked
 from harupum.accounts.models import User
@@ -25,11 +25,6 @@ _SORT_COLUMNS: Sequence[Any] = (
     NotificationRecipient.created_at,
     NotificationRecipient.notification_id,
 )
-# One column per type, such as `draw_result`, which is null in rows of the other types.
-_DETAILS_COLUMNS = [
-    case((Notification.type == member, Notification.details)).label(member.name.lower())
-    for member in NotificationType
-]
 
 
 def list_notifications(member_id: UUID, cursor: str | None, limit: int) -> Page[InboxRow]:
@@ -70,9 +65,9 @@ def _select_inbox(member_id: UUID) -> InboxSelect:
     return (
         select(
             *_SORT_COLUMNS,
-            *_DETAILS_COLUMNS,
             NotificationRecipient.is_read,
             Notification.type,
+            Notification.details,
             _is_expired().label("is_expired"),
             actor_nickname.label("actor_nickname"),
         )

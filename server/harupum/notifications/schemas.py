@@ -1,7 +1,10 @@
-from marshmallow import fields, validate
+from typing import Any
+
+from marshmallow import fields, pre_dump, validate
 
 from harupum.core.pagination import MAX_PAGE_SIZE, create_page_schema
 from harupum.core.schemas import CamelCaseSchema, Text
+from harupum.notifications.inbox import InboxRow
 from harupum.notifications.models import ModerationOutcome, NotificationType
 from harupum.regions.schemas import RegionCode
 
@@ -33,18 +36,22 @@ class DrawResultDetailsSchema(CamelCaseSchema):
 
 
 class NotificationSchema(CamelCaseSchema):
-    """The field that `type` names holds the details; the other three are null."""
+    """The field that `type` names holds the details; the other three are absent."""
 
     id = fields.UUID(required=True, attribute="notification_id")
     type = fields.Enum(NotificationType, by_value=True, required=True)
-    incentive = fields.Nested(IncentiveDetailsSchema, required=True, allow_none=True)
-    reply = fields.Nested(ReplyDetailsSchema, required=True, allow_none=True)
-    moderation = fields.Nested(ModerationDetailsSchema, required=True, allow_none=True)
-    draw_result = fields.Nested(DrawResultDetailsSchema, required=True, allow_none=True)
+    incentive = fields.Nested(IncentiveDetailsSchema)
+    reply = fields.Nested(ReplyDetailsSchema)
+    moderation = fields.Nested(ModerationDetailsSchema)
+    draw_result = fields.Nested(DrawResultDetailsSchema)
     actor_nickname = fields.String(required=True, allow_none=True)
     is_read = fields.Boolean(required=True)
     is_expired = fields.Boolean(required=True)
     created_at = fields.DateTime(required=True)
+
+    @pre_dump
+    def nest_details(self, row: InboxRow, **_options: Any) -> dict[str, Any]:
+        return row._asdict() | {row.type.name.lower(): row.details}
 
 
 NotificationPageSchema = create_page_schema(NotificationSchema)

@@ -1439,13 +1439,13 @@ export type ReplyDetails = {
 export type Notification = {
   actorNickname: string | null;
   createdAt: string;
-  drawResult: (object | null) | DrawResultDetails;
+  drawResult?: DrawResultDetails;
   id: string;
-  incentive: (object | null) | IncentiveDetails;
+  incentive?: IncentiveDetails;
   isExpired: boolean;
   isRead: boolean;
-  moderation: (object | null) | ModerationDetails;
-  reply: (object | null) | ReplyDetails;
+  moderation?: ModerationDetails;
+  reply?: ReplyDetails;
   type: 'incentive' | 'reply' | 'moderation' | 'drawResult';
 };
 export type NotificationPage = {

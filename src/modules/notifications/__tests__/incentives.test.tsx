@@ -8,7 +8,8 @@ import { renderApp } from '../../../../tests/support/renderApp';
 const SITE = 'Gangnam night shift';
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const getPublishRequests = (app) => app.requests.filter(({ route }) => route === 'POST /incentives');
+const getPublishRequests = (app) =>
+  app.requests.filter(({ route }) => route === 'POST /incentives');
 
 function renderWithNotices(notices, options) {
   return renderApp({
@@ -38,7 +39,9 @@ function failNextPublish(app, error) {
 
 describe('notice list', () => {
   test('a valid notice shows its site, region, industry and amount', async () => {
-    await renderWithNotices([createFakeNotice({ site: SITE, region: '11000' })], { route: ['IncentiveNotices'] });
+    await renderWithNotices([createFakeNotice({ site: SITE, region: '11000' })], {
+      route: ['IncentiveNotices'],
+    });
 
     expect(await screen.findByText('Seoul · Logistics')).toBeVisible();
     expect(screen.getByText(SITE)).toBeVisible();
@@ -46,7 +49,9 @@ describe('notice list', () => {
   });
 
   test('a notice that expired after it was fetched is not listed', async () => {
-    await renderWithNotices([createFakeNotice({ validDate: '2020-01-01' })], { route: ['IncentiveNotices'] });
+    await renderWithNotices([createFakeNotice({ validDate: '2020-01-01' })], {
+      route: ['IncentiveNotices'],
+    });
 
     expect(await screen.findByText('No incentives right now')).toBeVisible();
   });
@@ -118,13 +123,18 @@ describe('operator', () => {
     await pressButton('Publish');
     await screen.findByText('Sent to 1,234 members');
 
-    const [firstKey, secondKey] = getPublishRequests(app).map(({ headers }) => headers['Idempotency-Key']);
+    const [firstKey, secondKey] = getPublishRequests(app).map(
+      ({ headers }) => headers['Idempotency-Key'],
+    );
     expect(firstKey).toEqual(expect.any(String));
     expect(secondKey).toBe(firstKey);
   });
 
   test('a notice is withdrawn after a confirmation', async () => {
-    await renderWithNotices([createFakeNotice()], { account: 'moderator', route: ['ManageIncentives'] });
+    await renderWithNotices([createFakeNotice()], {
+      account: 'moderator',
+      route: ['ManageIncentives'],
+    });
 
     await pressButton('Withdraw');
     await userEvent.press(await screen.findByTestId('confirm-dialog-confirm'));

@@ -4,7 +4,12 @@ import { createFakeNotification } from '../../../../dev/fake-api/notifications';
 import { createFakeNotificationPresenter } from '../../../../dev/services/createFakeNotificationServices';
 import { displayMessage } from '../services/displayMessage';
 
-const INCENTIVE = { noticeId: 'notice-1', site: 'Icheon', amountWon: 50_000, validDate: '2027-03-02' };
+const INCENTIVE = {
+  noticeId: 'notice-1',
+  site: 'Icheon',
+  amountWon: 50_000,
+  validDate: '2027-03-02',
+};
 
 async function getLocalNotification(fields, language = 'en') {
   const presenter = createFakeNotificationPresenter();
@@ -14,12 +19,37 @@ async function getLocalNotification(fields, language = 'en') {
 }
 
 test.each([
-  ['50,000 won incentive', 'incentive', INCENTIVE, { route: 'IncentiveNotices', noticeId: 'notice-1' }],
+  [
+    '50,000 won incentive',
+    'incentive',
+    INCENTIVE,
+    { route: 'IncentiveNotices', noticeId: 'notice-1' },
+  ],
   ['New comment', 'reply', { postId: 'post-1' }, { route: 'PostDetail', postId: 'post-1' }],
-  ['Your post was hidden', 'moderation', { outcome: 'postHidden', postId: 'post-1' }, { route: 'PostDetail', postId: 'post-1' }],
-  ['Your account was suspended', 'moderation', { outcome: 'suspended', postId: null }, { route: 'Inbox' }],
-  ['You won the weekly draw!', 'drawResult', { weekId: '2027-W01', isWinner: true }, { route: 'DrawDetail', weekId: '2027-W01' }],
-  ['The weekly draw result is in', 'drawResult', { weekId: '2027-W01', isWinner: false }, { route: 'DrawDetail', weekId: '2027-W01' }],
+  [
+    'Your post was hidden',
+    'moderation',
+    { outcome: 'postHidden', postId: 'post-1' },
+    { route: 'PostDetail', postId: 'post-1' },
+  ],
+  [
+    'Your account was suspended',
+    'moderation',
+    { outcome: 'suspended', postId: null },
+    { route: 'Inbox' },
+  ],
+  [
+    'You won the weekly draw!',
+    'drawResult',
+    { weekId: '2027-W01', isWinner: true },
+    { route: 'DrawDetail', weekId: '2027-W01' },
+  ],
+  [
+    'The weekly draw result is in',
+    'drawResult',
+    { weekId: '2027-W01', isWinner: false },
+    { route: 'DrawDetail', weekId: '2027-W01' },
+  ],
   ['New notification', 'futureType', {}, { route: 'Inbox' }],
 ])('"%s" uses the %s channel and links to its screen', async (title, type, details, data) => {
   const notification = await getLocalNotification({ type, [type]: details });
@@ -31,7 +61,10 @@ test.each([
   ['en', 'Icheon · Until Tue, Mar 2'],
   ['ko', 'Icheon · 3월 2일 (화)까지'],
 ])('an incentive alert in %s names the site and the valid date', async (language, expectedBody) => {
-  const { body } = await getLocalNotification({ type: 'incentive', incentive: INCENTIVE }, language);
+  const { body } = await getLocalNotification(
+    { type: 'incentive', incentive: INCENTIVE },
+    language,
+  );
 
   expect(body).toBe(expectedBody);
 });

@@ -25,7 +25,9 @@ const getSwitch = (name) => screen.getByRole('switch', { name });
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function expectSavedPrefs(app, expectedPrefs) {
-  return waitFor(() => expect(app.fakeApi.data.notifications.alertPrefs).toMatchObject(expectedPrefs));
+  return waitFor(() =>
+    expect(app.fakeApi.data.notifications.alertPrefs).toMatchObject(expectedPrefs),
+  );
 }
 
 async function typeMinAmount(text) {
@@ -37,7 +39,9 @@ describe('preferences', () => {
   test('the screen says that alerts can be late while the app is closed', async () => {
     await renderSettings();
 
-    expect(screen.getByText(/immediate while the app is open.*closed they can be late/)).toBeVisible();
+    expect(
+      screen.getByText(/immediate while the app is open.*closed they can be late/),
+    ).toBeVisible();
   });
 
   test.each([

@@ -56,7 +56,11 @@ export function AlertSettings({ savedPrefs }: AlertSettingsProps): ReactNode {
           onValueChange={(isOn) => setToggle('incentives', isOn)}
         />
         {alertPrefs.incentives && (
-          <IncentiveFilters alertPrefs={alertPrefs} onSave={saveAlertPrefs} onRemoveRegion={removeRegion} />
+          <IncentiveFilters
+            alertPrefs={alertPrefs}
+            onSave={saveAlertPrefs}
+            onRemoveRegion={removeRegion}
+          />
         )}
       </Card>
       <SwitchRow

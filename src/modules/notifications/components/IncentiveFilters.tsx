@@ -38,7 +38,9 @@ export function IncentiveFilters({
       <ListRow
         variant="plain"
         title={t('notifications.settings.minAmount')}
-        value={minAmountWon ? formatWon(minAmountWon, language) : t('notifications.settings.anyAmount')}
+        value={
+          minAmountWon ? formatWon(minAmountWon, language) : t('notifications.settings.anyAmount')
+        }
         onPress={() => setOpenSheet('minAmount')}
       />
       <Divider />

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Chip, FormTextField, Sheet, useConfirm } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { formatInteger, formatWon } from '@/lib/money';
+import { spacing } from '@/theme';
 
 import type { SaveAlertPrefs } from '../hooks/useAlertPrefs';
 import { createMinAmountFormSchema } from '../services/formSchemas';
@@ -78,7 +79,9 @@ export function MinAmountSheet({ minAmountWon, onSave, onClose }: MinAmountSheet
         {SUGGESTED_AMOUNTS_WON.map((amountWon) => (
           <Chip
             key={String(amountWon)}
-            label={amountWon ? formatWon(amountWon, language) : t('notifications.settings.anyAmount')}
+            label={
+              amountWon ? formatWon(amountWon, language) : t('notifications.settings.anyAmount')
+            }
             onPress={() => selectAmount(amountWon)}
           />
         ))}

@@ -40,7 +40,10 @@ export function usePublishNotice(): (notice: IncentiveNoticeInput) => Promise<bo
     const { site, region, amountWon, validDate } = notice;
     const { memberCount } = await getIncentiveReach({ region, amountWon }).unwrap();
     const isConfirmed = await confirm({
-      title: t('notifications.publish.reach', { count: memberCount, number: formatInteger(memberCount) }),
+      title: t('notifications.publish.reach', {
+        count: memberCount,
+        number: formatInteger(memberCount),
+      }),
       message: [
         site,
         getRegionName(region),

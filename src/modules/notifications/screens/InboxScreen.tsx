@@ -1,15 +1,21 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { PagedList } from '@/components/PagedList';
-import { Button, DetailScreen, EmptyState, IconButton, SectionHeading, useToast } from '@/components/ui';
+import {
+  Button,
+  DetailScreen,
+  EmptyState,
+  IconButton,
+  SectionHeading,
+  useToast,
+} from '@/components/ui';
 import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import type { ScreenProps } from '@/lib/navigation';
 import { usePagedQuery } from '@/lib/server-data';
-import { useNow } from '@/lib/useNow';
 import { MemberOnly } from '@/modules/auth';
 
 import { NotificationRow } from '../components/NotificationRow';
@@ -38,10 +44,16 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
 function NotificationList(): ReactNode {
   const { t, describeError } = useTranslation();
   const showToast = useToast();
-  const now = useNow();
+  const [openedAt] = useState(Date.now);
   const unreadCount = useUnreadCount();
-  const query = usePagedQuery(api.endpoints.listNotifications, {}, { tag: 'notifications', isCached: true });
-  const [markAllNotificationsRead, { isLoading }] = api.endpoints.markAllNotificationsRead.useMutation();
+  const query = usePagedQuery(
+    api.endpoints.listNotifications,
+    {},
+    { tag: 'notifications', isCached: true },
+  );
+  const [markAllNotificationsRead, { isLoading }] =
+    api.endpoints.markAllNotificationsRead.useMutation();
+  const now = Math.max(openedAt, query.savedAt ?? 0);
 
   async function markAllRead(): Promise<void> {
     const { error } = await markAllNotificationsRead();

@@ -35,9 +35,15 @@ function NoticeList({ navigation, route }: IncentiveNoticesProps): ReactNode {
   const getRegionName = useRegionNames();
   const alertPrefs = useAlertPrefsQuery().data;
   const linkedNotice = useServerQuery(api.endpoints.getIncentive, route.params ?? skipToken).data;
-  const query = usePagedQuery(api.endpoints.listIncentives, {}, { tag: 'incentives', isCached: true });
+  const query = usePagedQuery(
+    api.endpoints.listIncentives,
+    {},
+    { tag: 'incentives', isCached: true },
+  );
   // A cached page can hold notices that have expired since.
-  const notices = query.items.filter(({ id, validDate }) => id !== linkedNotice?.id && validDate >= today);
+  const notices = query.items.filter(
+    ({ id, validDate }) => id !== linkedNotice?.id && validDate >= today,
+  );
 
   const header = (
     <>
@@ -61,7 +67,9 @@ function NoticeList({ navigation, route }: IncentiveNoticesProps): ReactNode {
     <PagedList
       query={{ ...query, items: notices }}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <IncentiveCard notice={item} regionName={getRegionName(item.region)} />}
+      renderItem={({ item }) => (
+        <IncentiveCard notice={item} regionName={getRegionName(item.region)} />
+      )}
       header={header}
       footer={
         <AppText variant="caption" color="textSecondary" align="center">

@@ -4,7 +4,16 @@ import { Controller, useForm } from 'react-hook-form';
 
 import { DateTimeField } from '@/components/DateTimeField';
 import { RegionPicker } from '@/components/RegionPicker';
-import { Button, ChipGroup, DetailScreen, Field, FormTextField, Notice, useDiscardGuard, useToast } from '@/components/ui';
+import {
+  Button,
+  ChipGroup,
+  DetailScreen,
+  Field,
+  FormTextField,
+  Notice,
+  useDiscardGuard,
+  useToast,
+} from '@/components/ui';
 import { getRefusedFields } from '@/lib/api';
 import { useIsOnline } from '@/lib/app-status';
 import { useTranslation } from '@/lib/i18n';
@@ -67,7 +76,10 @@ export function PublishIncentiveScreen({ navigation }: ScreenProps<'PublishIncen
         render={({ field, fieldState }) => (
           <Field label={t('notifications.publish.industry')} error={fieldState.error?.message}>
             <ChipGroup
-              options={INDUSTRIES.map((value) => ({ value, label: t(`common.industries.${value}`) }))}
+              options={INDUSTRIES.map((value) => ({
+                value,
+                label: t(`common.industries.${value}`),
+              }))}
               value={field.value}
               onChange={field.onChange}
             />

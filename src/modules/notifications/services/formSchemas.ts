@@ -21,7 +21,10 @@ export interface NoticeFormValues {
   validDate: string;
 }
 
-function createAmountSchema(minWon: number, { t, language }: Translator): z.ZodType<number, string> {
+function createAmountSchema(
+  minWon: number,
+  { t, language }: Translator,
+): z.ZodType<number, string> {
   const rangeMessage = t('notifications.errors.amountRange', {
     min: formatWon(minWon, language),
     max: formatWon(MAX_INCENTIVE_WON, language),
@@ -38,7 +41,10 @@ function createAmountSchema(minWon: number, { t, language }: Translator): z.ZodT
 }
 
 function createRegionSchema({ t }: Translator): z.ZodType<string, string | null> {
-  return z.string().nullable().pipe(z.string(t('notifications.errors.region')));
+  return z
+    .string()
+    .nullable()
+    .pipe(z.string(t('notifications.errors.region')));
 }
 
 /** An empty amount and zero both mean no minimum. */

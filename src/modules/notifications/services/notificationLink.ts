@@ -35,7 +35,9 @@ export function openNotification({
   ...params
 }: NotificationLink): AppThunk<void> {
   return (dispatch) => {
-    void dispatch(api.endpoints.markNotificationRead.initiate({ notificationId }, { track: false }));
+    void dispatch(
+      api.endpoints.markNotificationRead.initiate({ notificationId }, { track: false }),
+    );
 
     const currentRoute = navigationRef.getCurrentRoute();
     if (currentRoute?.name === route && shallowEqual(currentRoute.params ?? {}, params)) return;

@@ -1,4 +1,9 @@
-import { createHttpClient, type DeliveryReceipt, type NotificationPage, type PushToken } from '@/lib/api';
+import {
+  createHttpClient,
+  type DeliveryReceipt,
+  type NotificationPage,
+  type PushToken,
+} from '@/lib/api';
 import { readSession } from '@/lib/session';
 import type { PlatformServices } from '@/platform';
 

@@ -46,7 +46,9 @@ test.each([
   ['AUTHORIZED', true],
   ['PROVISIONAL', true],
 ])('hasPermission for the status %s is %p', async (statusName, expected) => {
-  notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus: AuthorizationStatus[statusName] });
+  notifee.getNotificationSettings.mockResolvedValue({
+    authorizationStatus: AuthorizationStatus[statusName],
+  });
 
   expect(await createNotifeePresenter().hasPermission()).toBe(expected);
 });
@@ -61,7 +63,9 @@ test('a background press waits for the listener', async () => {
 });
 
 test('the initial notification is reported as a press', async () => {
-  const listener = await subscribeToPresses(createNotifeePresenter(), { notification: NOTIFICATION });
+  const listener = await subscribeToPresses(createNotifeePresenter(), {
+    notification: NOTIFICATION,
+  });
 
   expect(listener.mock.calls).toEqual([[NOTIFICATION.data]]);
 });

@@ -14,10 +14,16 @@ export const notifications = {
     postRestored: { title: 'Your post is visible again', body: 'A moderator reviewed it.' },
     commentHidden: { title: 'Your comment was hidden', body: 'Open it to see the reason.' },
     commentRestored: { title: 'Your comment is visible again', body: 'A moderator reviewed it.' },
-    suspended: { title: 'Your account was suspended', body: 'You can still read and use your work log.' },
+    suspended: {
+      title: 'Your account was suspended',
+      body: 'You can still read and use your work log.',
+    },
     suspensionLifted: { title: 'Your suspension was lifted', body: 'You can write again.' },
     drawWon: { title: 'You won the weekly draw!', body: 'Open it to claim your prize.' },
-    drawSettled: { title: 'The weekly draw result is in', body: 'See the numbers and the winners.' },
+    drawSettled: {
+      title: 'The weekly draw result is in',
+      body: 'See the numbers and the winners.',
+    },
     unknown: { title: 'New notification', body: 'Update the app to read it.' },
   },
   inbox: {
@@ -27,7 +33,8 @@ export const notifications = {
     markAllRead: 'Mark all as read',
     commenter: '%{nickname} commented on your post.',
     emptyTitle: 'No notifications yet',
-    emptyMessage: 'Comments on your posts, draw results and incentive alerts stay here for 30 days.',
+    emptyMessage:
+      'Comments on your posts, draw results and incentive alerts stay here for 30 days.',
   },
   settings: {
     title: 'Notification settings',
@@ -68,7 +75,8 @@ export const notifications = {
     statuses: { expired: 'Ended', withdrawn: 'Withdrawn' },
     emptyTitle: 'No incentives right now',
     emptyMessage: "With incentive alerts on, you'll hear when a site offers extra pay.",
-    disclaimer: 'Harupum only shares information. Confirm the amount and its conditions with the site before you go.',
+    disclaimer:
+      'Harupum only shares information. Confirm the amount and its conditions with the site before you go.',
   },
   manage: {
     title: 'Manage incentives',

@@ -16,10 +16,16 @@ export const notifications: typeof english = {
     postRestored: { title: '내 글이 다시 공개됐어요', body: '운영자가 검토를 마쳤어요.' },
     commentHidden: { title: '내 댓글이 숨김 처리됐어요', body: '눌러서 사유를 확인해 보세요.' },
     commentRestored: { title: '내 댓글이 다시 공개됐어요', body: '운영자가 검토를 마쳤어요.' },
-    suspended: { title: '계정 이용이 정지됐어요', body: '글 읽기와 근무 기록은 계속 쓸 수 있어요.' },
+    suspended: {
+      title: '계정 이용이 정지됐어요',
+      body: '글 읽기와 근무 기록은 계속 쓸 수 있어요.',
+    },
     suspensionLifted: { title: '이용 정지가 풀렸어요', body: '이제 다시 글을 쓸 수 있어요.' },
     drawWon: { title: '주간 추첨에 당첨됐어요!', body: '눌러서 경품을 받아 가세요.' },
-    drawSettled: { title: '주간 추첨 결과가 나왔어요', body: '추첨 번호와 당첨자를 확인해 보세요.' },
+    drawSettled: {
+      title: '주간 추첨 결과가 나왔어요',
+      body: '추첨 번호와 당첨자를 확인해 보세요.',
+    },
     unknown: { title: '새 알림', body: '앱을 업데이트하면 볼 수 있어요.' },
   },
   inbox: {
