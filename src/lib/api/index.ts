@@ -1,6 +1,5 @@
 export { getRefusedFields, isServerUnavailable, toApiError, type ApiError } from './apiError';
 export { createHttpClient } from './createHttpClient';
 export * from './generated';
-export { generatedApi as api } from './generated';
-export type { ApiTag } from './tags';
+export { api, type ApiTag } from './api';
 export { useImageUrl } from './useImageUrl';

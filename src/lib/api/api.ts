@@ -1,0 +1,18 @@
+import { type addTagTypes, generatedApi } from './generated';
+
+/** An OpenAPI tag. A query provides its operation's tag and a mutation invalidates it. */
+export type ApiTag = (typeof addTagTypes)[number];
+
+/** The generated endpoints, with the invalidation of the queued writes that reach across tags. */
+export const api = generatedApi.enhanceEndpoints({
+  endpoints: {
+    createPost: { invalidatesTags: ['posts', 'sites', 'tickets'] },
+    updatePost: { invalidatesTags: ['posts', 'sites'] },
+    deletePost: { invalidatesTags: ['posts', 'sites', 'tickets'] },
+    createComment: { invalidatesTags: ['comments', 'posts', 'tickets'] },
+    deleteComment: { invalidatesTags: ['comments', 'posts', 'tickets'] },
+    // The response is patched into the one row, so that no list is refetched.
+    likePost: { invalidatesTags: [] },
+    unlikePost: { invalidatesTags: [] },
+  },
+});
