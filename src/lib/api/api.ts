@@ -11,6 +11,9 @@ export const api = generatedApi.enhanceEndpoints({
     deletePost: { invalidatesTags: ['posts', 'sites', 'tickets'] },
     createComment: { invalidatesTags: ['comments', 'posts', 'tickets'] },
     deleteComment: { invalidatesTags: ['comments', 'posts', 'tickets'] },
+    createReport: { invalidatesTags: ['posts', 'comments'] },
+    createBlock: { invalidatesTags: ['blocks', 'posts', 'comments', 'notifications'] },
+    deleteBlock: { invalidatesTags: ['blocks', 'posts', 'comments', 'notifications'] },
     // The response is patched into the one row, so that no list is refetched.
     likePost: { invalidatesTags: [] },
     unlikePost: { invalidatesTags: [] },

@@ -1,4 +1,4 @@
-export { type Page, updateListItems } from './pagedApi';
+export { type Page, updateListPages } from './pagedApi';
 export { cachedEndpointsCleared, readCacheSlice } from './readCacheSlice';
 export { loadReadCache, startServerDataListeners } from './readCacheStorage';
 export { type PagedQueryState, usePagedQuery } from './usePagedQuery';

@@ -43,17 +43,17 @@ export const pagedApi = api.injectEndpoints({
   }),
 });
 
-/** Applies the mutating `updateItem` to each loaded item of every list of `endpoint`. */
-export function updateListItems<Argument, Data extends Page>(
+/** Applies the mutating `updatePages` to the loaded pages of every list of `endpoint`. */
+export function updateListPages<Argument, Data extends Page>(
   endpoint: QueryEndpoint<Argument, Data>,
-  updateItem: (item: Data['items'][number]) => void,
+  updatePages: (pages: Data[], argument: Argument) => void,
 ): AppThunk {
   return (dispatch, getState) => {
     const requests = pagedApi.util.selectCachedArgsForQuery(getState(), 'listPages');
     for (const request of requests.filter(({ endpointName }) => endpointName === endpoint.name)) {
       dispatch(
         pagedApi.util.updateQueryData('listPages', request, ({ pages }) => {
-          pages.forEach((page) => page.items.forEach(updateItem));
+          updatePages(pages as Data[], request.argument as Argument);
         }),
       );
     }

@@ -8,8 +8,10 @@ export {
   type QueueItem,
   selectIsQueueUnreadable,
   selectQueueItems,
+  selectStoredItems,
   writeQueueSlice,
   type WriteResult,
   writeSent,
 } from './writeQueueSlice';
+export { getPhotoNames } from './writes';
 export type { Write, WriteKind, WriteOf, WriteResponse } from './writes';

@@ -54,11 +54,12 @@ function waitForResult(itemId: string): AppThunk<Promise<WriteResult>> {
  *
  * After `sent` or `pending` the queue owns the write's photos. After `refused` the caller still
  * holds the input, so the write is not queued, unless it replaced the failed item `failedItemId`:
- * that item then stays failed, with the new content.
+ * that item then stays failed, with the new content. `onQueued` runs as soon as the write is on disk.
  */
 export function submitWrite<Submitted extends Write>(
   write: Submitted,
   failedItemId?: string,
+  onQueued?: () => void,
 ): AppThunk<Promise<WriteResult<Submitted['kind']>>> {
   return async (dispatch, getState) => {
     const accountKey = selectAccountKey(getState());
@@ -75,6 +76,7 @@ export function submitWrite<Submitted extends Write>(
     };
     try {
       await dispatch(enqueueItem(item));
+      onQueued?.();
       if (!selectIsOnline(getState())) return { status: 'pending' };
 
       const result = await dispatch(waitForResult(item.id));
