@@ -9,7 +9,7 @@ export const api = generatedApi.enhanceEndpoints({
     createPost: { invalidatesTags: ['posts', 'sites', 'tickets'] },
     updatePost: { invalidatesTags: ['posts', 'sites'] },
     deletePost: { invalidatesTags: ['posts', 'sites', 'tickets'] },
-    createComment: { invalidatesTags: ['comments', 'posts', 'tickets'] },
+    createComment: { invalidatesTags: ['comments', 'tickets'] },
     deleteComment: { invalidatesTags: ['comments', 'posts', 'tickets'] },
     createReport: { invalidatesTags: ['posts', 'comments'] },
     createBlock: { invalidatesTags: ['blocks', 'posts', 'comments', 'notifications'] },

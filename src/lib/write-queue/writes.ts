@@ -32,7 +32,7 @@ export type Write =
   | { kind: 'updateAlertPrefs'; alertPrefs: AlertPrefs };
 
 export type WriteKind = Write['kind'];
-export type WriteOf<Kind extends WriteKind> = Extract<Write, { kind: Kind }>;
+export type WriteOf<Kind extends WriteKind> = { [Each in Write as Each['kind']]: Each }[Kind];
 
 interface WriteResponses {
   createPost: CreatePostApiResponse;
