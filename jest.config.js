@@ -4,6 +4,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 const UNCOMPILED_PACKAGES = [
   '@?expo',
   '@?react-native',
+  '@notifee/react-native',
   '@react-navigation',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
@@ -42,6 +43,7 @@ module.exports = {
     createProject('unit', androidPreset, ['<rootDir>/{src,dev}/**/__tests__/**/*.test.ts?(x)']),
     createProject('android', androidPreset, ['<rootDir>/tests/acceptance/**/*.test.tsx']),
     createProject('ios', iosPreset, ['<rootDir>/tests/acceptance/**/*.test.tsx']),
+    { displayName: 'release', roots: ['<rootDir>/tests/release'], transform: {} },
     createProject('benchmarks', androidPreset, ['<rootDir>/benchmarks/**/*.bench.ts?(x)']),
   ],
 };

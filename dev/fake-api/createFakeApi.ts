@@ -1,5 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { PushListener } from '@/platform';
+
 import { createFakeAccounts } from './accounts';
 import { createFakeCommunity } from './community';
 import { createFakeAdapter } from './createFakeAdapter';
@@ -18,7 +20,7 @@ export interface FakeApi extends FakeModule<Record<string, unknown>> {
 }
 
 /** An in-memory fake of the main routes. It stores and returns data and applies no server rule. */
-export function createFakeApi(): FakeApi {
+export function createFakeApi(onAlert?: PushListener): FakeApi {
   const accounts = createFakeAccounts();
   const modules = Object.entries({
     accounts,
@@ -26,7 +28,7 @@ export function createFakeApi(): FakeApi {
     essentials: createFakeEssentials(),
     jobs: createFakeJobs(),
     moderation: createFakeModeration(),
-    notifications: createFakeNotifications(),
+    notifications: createFakeNotifications(onAlert),
     settings: createFakeSettings(),
     sites: createFakeSites(),
     tickets: createFakeTickets(),

@@ -28,10 +28,11 @@ function createPlatformServices(apiUrl: string): PlatformServices {
 export function createDevelopmentServices(): PlatformServices {
   const services = createPlatformServices(getApiUrl());
   if (process.env.EXPO_PUBLIC_FAKE_API !== 'true') return services;
+  const pushGateway = createFakePushGateway();
   return {
     ...services,
-    httpAdapter: createFakeApi().adapter,
+    httpAdapter: createFakeApi(pushGateway.fireMessage).adapter,
     realtime: createFakeRealtimeClient(),
-    pushGateway: createFakePushGateway(),
+    pushGateway,
   };
 }

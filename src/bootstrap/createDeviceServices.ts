@@ -1,6 +1,5 @@
 import type { PlatformServices } from '@/platform';
 import { connectivity } from '@/platform/device/connectivity';
-import { createNotifeePresenter } from '@/platform/device/createNotifeePresenter';
 import { dateTimePicker } from '@/platform/device/dateTimePicker';
 import { files } from '@/platform/device/files';
 import { location } from '@/platform/device/location';
@@ -8,15 +7,17 @@ import { photos } from '@/platform/device/photos';
 import { secureStorage } from '@/platform/device/secureStorage';
 
 import { createServerServices } from './createServerServices';
+import { startNotificationServices } from './startNotificationServices';
 
 export function createDeviceServices(apiUrl: string): PlatformServices {
+  const serverServices = createServerServices(apiUrl);
   return {
-    ...createServerServices(apiUrl),
+    ...serverServices,
+    ...startNotificationServices({ ...serverServices, secureStorage }),
     connectivity,
     dateTimePicker,
     files,
     location,
-    notificationPresenter: createNotifeePresenter(),
     photos,
     secureStorage,
   };

@@ -3,6 +3,7 @@ import { AxiosError } from 'axios';
 import { createServerServices } from '@/bootstrap/createServerServices';
 import { storedOnboardingFlag, writeSession } from '@/lib/session/sessionStorage';
 import { createSession } from '@/lib/session/sessionThunks';
+import { createServerPushGateway } from '@/modules/notifications';
 
 import { createFakeApi } from '../../dev/fake-api/createFakeApi';
 import {
@@ -12,7 +13,10 @@ import {
   createFakePhotos,
   createFakeSecureStorage,
 } from '../../dev/services/createFakeDeviceServices';
-import { createFakeNotificationServices } from '../../dev/services/createFakeNotificationServices';
+import {
+  createFakeBackgroundScheduler,
+  createFakeNotificationServices,
+} from '../../dev/services/createFakeNotificationServices';
 import { createFakeRealtimeClient } from '../../dev/services/createFakeRealtimeClient';
 import { fakeDateTimePicker } from '../../dev/services/fakeDateTimePicker';
 
@@ -37,6 +41,7 @@ export function createTestDevice(server) {
 
   const device = {
     fakeApi,
+    backgroundScheduler: createFakeBackgroundScheduler(),
     requests: [],
     intercept: (_request, send) => send(),
     services: {
@@ -69,6 +74,11 @@ export function createTestDevice(server) {
       await writeSession(secureStorage, await createSession(await getCredentials(account)));
     },
   };
+
+  if (server) {
+    const { services, backgroundScheduler } = device;
+    services.pushGateway = createServerPushGateway(services, backgroundScheduler);
+  }
 
   function getCredentials(account) {
     if (typeof account !== 'string') return account;
