@@ -77,11 +77,11 @@ def _create_listing(provider: JobProvider, index: int, generator: random.Random)
     industry = choose(list(Industry))
     trade = TRADES[industry]
     region_codes = _choose_region_codes(provider, generator)
-    city_name = get_region(region_codes[0]).name
+    city_names = "/".join(get_region(code).name for code in region_codes)
     today = get_korea_today()
     return SourceListing(
         source_id=f"sample-{index}",
-        title=f"[{city_name}] {choose(trade.roles)} {choose(TITLE_SUFFIXES)}",
+        title=f"[{city_names}] {choose(trade.roles)} {choose(TITLE_SUFFIXES)}",
         company=f"샘플 {choose(COMPANY_STEMS)}{choose(trade.company_suffixes)}",
         industry=industry,
         region_codes=region_codes,

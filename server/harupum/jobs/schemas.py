@@ -47,7 +47,7 @@ class JobSchema(CamelCaseSchema):
     distance_km = fields.Float(
         required=True,
         allow_none=True,
-        metadata={"description": "From the requested point to the centre of the first region."},
+        metadata={"description": "From the requested point to the center of the first region."},
     )
     pay_text = fields.String(required=True)
     pay_period = fields.Enum(PayPeriod, by_value=True, required=True, allow_none=True)

@@ -1,1 +1,1 @@
-"""Korean provinces and cities: codes, names, centre points and name resolution."""
+"""Korean provinces and cities: codes, names, center points and name resolution."""

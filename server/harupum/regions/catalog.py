@@ -1,6 +1,6 @@
 """The region table and the relations between its rows.
 
-The centre points derive from Statistics Korea SGIS (KOGL type 1) through vuski/admdongkor
+The center points derive from Statistics Korea SGIS (KOGL type 1) through vuski/admdongkor
 (CC BY 4.0). docs/jobs.md has the attribution.
 """
 
@@ -94,7 +94,7 @@ def list_overlapping_codes(code: str) -> list[str]:
 
 
 def list_nearby_cities(latitude: float, longitude: float, radius_km: float) -> list[NearbyCity]:
-    """Return the cities whose centre point is within `radius_km`, nearest first."""
+    """Return the cities whose center point is within `radius_km`, nearest first."""
     cities = (
         NearbyCity(city.code, _compute_distance_km(latitude, longitude, city)) for city in CITIES
     )
@@ -105,7 +105,7 @@ def list_nearby_cities(latitude: float, longitude: float, radius_km: float) -> l
 
 
 def _compute_distance_km(latitude: float, longitude: float, region: Region) -> float:
-    """Return the great-circle distance to the centre point of `region` (haversine formula)."""
+    """Return the great-circle distance to the center point of `region` (haversine formula)."""
     haversine = (
         math.sin(math.radians(region.latitude - latitude) / 2) ** 2
         + math.cos(math.radians(latitude))

@@ -1282,7 +1282,7 @@ export type Job = {
   career: string | null;
   closesAt: string | null;
   company: string;
-  /** From the requested point to the centre of the first region. */
+  /** From the requested point to the center of the first region. */
   distanceKm: number | null;
   education: string | null;
   employmentType: string | null;

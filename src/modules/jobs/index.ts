@@ -1,4 +1,3 @@
 export { type JobsRoutes, jobsScreens } from './routes';
-export const JobsScreen = (): null => null;
-export const jobsReducers = {};
-export const startJobsListeners = (): void => undefined;
+export { JobsScreen } from './screens/JobsScreen';
+export { jobsReducers, startJobsListeners } from './services/jobFiltersSlice';

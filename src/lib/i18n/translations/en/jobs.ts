@@ -38,7 +38,7 @@ export const jobs = {
     emptyTitle: 'No jobs right now',
     emptyMessage: 'New jobs arrive several times a day. Check back later.',
     noMatchTitle: 'No matching jobs',
-    noMatchMessage: 'Try a wider region or fewer filters.',
+    noMatchMessage: 'Try another keyword or fewer filters.',
     noDailyPayMessage: 'Few employers list a daily rate. Turn off "Paid by the day" to see more.',
   },
   job: {
@@ -48,11 +48,11 @@ export const jobs = {
     noPay: 'Pay not stated',
     payRange: '%{minimum}–%{maximum}',
     pay: {
-      hour: '%{amount} an hour',
-      day: '%{amount} a day',
-      week: '%{amount} a week',
-      month: '%{amount} a month',
-      year: '%{amount} a year',
+      hour: '%{amount} won/hour',
+      day: '%{amount} won/day',
+      week: '%{amount} won/week',
+      month: '%{amount} won/month',
+      year: '%{amount} won/year',
     },
   },
   detail: {
@@ -93,7 +93,7 @@ export const jobs = {
     jobs: 'Job listings',
     regions: 'Region data',
     regionsNotice:
-      'Region locations come from the administrative boundaries of Statistics Korea SGIS, as published in vuski/admdongkor. We reduced the boundaries to centre points.',
+      'Region locations come from the administrative boundaries of Statistics Korea SGIS, as published in vuski/admdongkor. We reduced the boundaries to center points.',
     sgis: 'Statistics Korea SGIS',
     sgisLicense: 'KOGL type 1 · sgis.kostat.go.kr',
   },

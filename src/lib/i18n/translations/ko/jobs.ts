@@ -39,7 +39,7 @@ export const jobs: typeof english = {
     emptyTitle: '지금은 올라온 일자리가 없어요',
     emptyMessage: '새 공고는 하루에 여러 번 들어와요. 조금 뒤에 다시 확인해 주세요.',
     noMatchTitle: '조건에 맞는 일자리가 없어요',
-    noMatchMessage: '지역을 넓히거나 조건을 줄여 보세요.',
+    noMatchMessage: '검색어를 바꾸거나 조건을 줄여 보세요.',
     noDailyPayMessage: '일당으로 올라오는 공고는 많지 않아요. ‘일당제만’을 끄면 더 볼 수 있어요.',
   },
   job: {
@@ -49,11 +49,11 @@ export const jobs: typeof english = {
     noPay: '급여 정보 없음',
     payRange: '%{minimum}~%{maximum}',
     pay: {
-      hour: '시급 %{amount}',
-      day: '일당 %{amount}',
-      week: '주급 %{amount}',
-      month: '월급 %{amount}',
-      year: '연봉 %{amount}',
+      hour: '시급 %{amount}원',
+      day: '일당 %{amount}원',
+      week: '주급 %{amount}원',
+      month: '월급 %{amount}원',
+      year: '연봉 %{amount}원',
     },
   },
   detail: {
@@ -77,8 +77,8 @@ export const jobs: typeof english = {
     backToList: '다른 일자리 보기',
   },
   sources: {
-    title: '일자리 수집 현황',
-    schedule: '3시간마다 수집해요. 3번 연속 실패하면 메일로 알려 드려요.',
+    title: '일자리 수집',
+    schedule: '3시간마다 수집해요.\n3번 연속 실패하면 메일로 알려 드려요.',
     statuses: { disabled: '꺼짐', pending: '실행 전', succeeded: '정상', failed: '실패' },
     disabledHint: '서버에 API 키를 설정하면 켜져요.',
     lastRun: '마지막 실행',

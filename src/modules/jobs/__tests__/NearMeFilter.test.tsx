@@ -1,0 +1,97 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import {
+  listJobQueries,
+  renderJobsTab,
+  restartOnJobsTab,
+  selectJobRegion,
+  waitForJobQuery,
+} from '../../../../tests/support/jobs';
+
+const ROUNDED_POSITION = { lat: 37.27, lng: 127 };
+
+async function renderAndPressNearMe(locationState) {
+  const app = await renderJobsTab({
+    prepare: ({ services }) => Object.assign(services.location, locationState),
+  });
+  await userEvent.press(await screen.findByRole('button', { name: 'Near me' }));
+  return app;
+}
+
+test('the explanation precedes the permission prompt and can be skipped', async () => {
+  const app = await renderAndPressNearMe();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Not now' }));
+
+  expect(app.services.location.permission).toBe('undetermined');
+  expect(screen.getByTestId('jobs-near-me')).not.toBeSelected();
+});
+
+test('coordinates are rounded to two decimals before they are sent', async () => {
+  const app = await renderAndPressNearMe();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Continue' }));
+
+  await waitForJobQuery(app, ROUNDED_POSITION);
+});
+
+test('denying the permission hides near me, also after a restart', async () => {
+  const app = await renderAndPressNearMe({ shouldGrantPermission: false });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Continue' }));
+
+  expect(await screen.findByText('Location is off. Choose a region instead.')).toBeOnTheScreen();
+  expect(screen.queryByTestId('jobs-near-me')).toBeNull();
+  await restartOnJobsTab(app);
+  await screen.findAllByTestId('job-card');
+  expect(screen.queryByTestId('jobs-near-me')).toBeNull();
+});
+
+test('an unavailable position is reported and changes no filter', async () => {
+  const app = await renderAndPressNearMe({ permission: 'granted', coordinates: null });
+
+  expect(await screen.findByText(/Couldn't find your location/)).toBeOnTheScreen();
+  expect(listJobQueries(app)).toEqual([{}]);
+});
+
+describe('with near me on', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderAndPressNearMe({ permission: 'granted' });
+    await waitForJobQuery(app, ROUNDED_POSITION);
+    await screen.findAllByTestId('job-card');
+  });
+
+  test('choosing a region replaces the position', async () => {
+    await selectJobRegion('Seoul');
+
+    await waitForJobQuery(app, { region: '11000' });
+  });
+
+  test('a restart uses the new position', async () => {
+    app.services.location.coordinates = { latitude: 35.11504, longitude: 129.04141 };
+
+    await restartOnJobsTab(app);
+
+    await waitForJobQuery(app, { lat: 35.12, lng: 129.04 });
+  });
+
+  test('a restart without signal or position shows the cached list', async () => {
+    app.services.location.coordinates = null;
+    await app.setOnline(false);
+
+    await restartOnJobsTab(app);
+
+    expect(await screen.findByText('Within 30 km, nearest first')).toBeVisible();
+  });
+
+  test('withdrawing the permission forgets the position', async () => {
+    app.services.location.permission = 'denied';
+    app.requests.length = 0;
+
+    await restartOnJobsTab(app);
+
+    await waitFor(() => expect(listJobQueries(app)).toEqual([{}]));
+  });
+});

@@ -1,0 +1,39 @@
+import type { Job } from '@/lib/api';
+import type { Language, Translator } from '@/lib/i18n';
+import { formatInteger } from '@/lib/money';
+import { getFullRegionName } from '@/lib/regions';
+
+/** Korean counts round amounts in units of 10,000: 2,500,000 is 250만. */
+function formatAmount(won: number, language: Language): string {
+  return language === 'ko' && won % 10_000 === 0
+    ? `${formatInteger(won / 10_000)}만`
+    : formatInteger(won);
+}
+
+/** Formats the parsed pay, or returns the source's own text if it states no amount. */
+export function formatJobPay(job: Job, { t, language }: Translator): string {
+  const { payPeriod, payMinWon, payMaxWon } = job;
+  if (payPeriod === null || payMinWon === null) return job.payText || t('jobs.job.noPay');
+
+  const minimum = formatAmount(payMinWon, language);
+  const amount =
+    payMaxWon !== null && payMaxWon > payMinWon
+      ? t('jobs.job.payRange', { minimum, maximum: formatAmount(payMaxWon, language) })
+      : minimum;
+  return t(`jobs.job.pay.${payPeriod}`, { amount });
+}
+
+/** Formats the first region, the number of others and, in a "near me" list, the distance. */
+export function formatJobLocation(job: Job, { t, language }: Translator): string {
+  const [firstRegion, ...otherRegions] = job.regions;
+  if (!firstRegion) return t('jobs.job.noRegion');
+
+  const region = getFullRegionName(firstRegion, language);
+  const summary =
+    otherRegions.length > 0
+      ? t('jobs.job.moreRegions', { region, count: otherRegions.length })
+      : region;
+  if (job.distanceKm === null) return summary;
+  const kilometers = Math.max(1, Math.round(job.distanceKm));
+  return `${summary} · ${t('jobs.job.distance', { kilometers })}`;
+}
