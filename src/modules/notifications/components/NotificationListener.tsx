@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
-import { api } from '@/lib/api';
+import { api, type ApiTag } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useAppDispatch, useAppSelector } from '@/lib/redux';
 import { selectAccountKey } from '@/lib/session';
@@ -10,6 +10,12 @@ import { useAlertPrefsQuery } from '../hooks/useAlertPrefs';
 import { displayMessage } from '../services/displayMessage';
 import { notificationLinkSchema, openNotification } from '../services/notificationLink';
 import { registerInstallation } from '../services/pushRegistration';
+
+/** The other server data that a message of each type makes stale. */
+const TAGS_BY_TYPE: Partial<Record<PushMessage['type'], ApiTag[]>> = {
+  incentive: ['incentives'],
+  moderation: ['accounts', 'posts', 'comments'],
+};
 
 /** Displays the member's notifications and opens a pressed one. Mount it once navigation is ready. */
 export function NotificationListener(): ReactNode {
@@ -25,7 +31,7 @@ function MemberNotificationListener(): null {
   useAlertPrefsQuery();
 
   const handleMessage = useEffectEvent((message: PushMessage) => {
-    dispatch(api.util.invalidateTags(['notifications', message.incentive && 'incentives']));
+    dispatch(api.util.invalidateTags(['notifications', ...(TAGS_BY_TYPE[message.type] ?? [])]));
     return displayMessage(notificationPresenter, message, translator);
   });
 
