@@ -12,6 +12,8 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   variant?: 'plain' | 'outline' | 'filled';
+  /** The size of the icon. The touch target is the same for both. */
+  size?: 'small' | 'medium';
   color?: ColorName;
   disabled?: boolean;
   testID?: string;
@@ -22,6 +24,7 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
+  size = 'medium',
   color = variant === 'filled' ? 'onPrimary' : 'text',
   disabled,
   testID,
@@ -34,7 +37,7 @@ export function IconButton({
       style={[styles.button, variant !== 'plain' && styles[variant]]}
       testID={testID}
     >
-      <Icon size={iconSizes.lg} color={colors[color]} />
+      <Icon size={size === 'small' ? iconSizes.sm : iconSizes.lg} color={colors[color]} />
     </Touchable>
   );
 }

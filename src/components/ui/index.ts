@@ -36,4 +36,4 @@ export { TabScreen } from './TabScreen';
 export { TextField, type TextFieldProps } from './TextField';
 export { ToastProvider, useToast, type ToastOptions } from './ToastProvider';
 export { Touchable } from './Touchable';
-export { useDiscardGuard } from './useDiscardGuard';
+export { useConfirmDiscard, useDiscardGuard } from './useDiscardGuard';

@@ -5,27 +5,32 @@ import { useTranslation } from '@/lib/i18n';
 
 import { useConfirm } from './ConfirmProvider';
 
+/** Returns a function that asks whether to discard unsaved input and resolves to the answer. */
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+
+  return () =>
+    confirm({
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      destructive: true,
+    });
+}
+
 /**
  * Asks for confirmation before the screen is removed while `hasUnsavedInput` is true.
  * Returns `allowLeave`, which disables the guard; call it before navigating after a save.
  */
 export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const isLeaveAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const shouldLeave =
-      isLeaveAllowedRef.current ||
-      (await confirm({
-        title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        destructive: true,
-      }));
-    if (shouldLeave) navigation.dispatch(data.action);
+    if (isLeaveAllowedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return useCallback(() => {

@@ -1,4 +1,6 @@
+export { PostCard } from './components/PostCard';
 export { type CommunityRoutes, communityScreens } from './routes';
-export const CommunityScreen = (): null => null;
-export const communityReducers = {};
-export const startCommunityListeners = (): void => undefined;
+export { CommunityScreen } from './screens/CommunityScreen';
+export { ANSWER_NAMES } from './services/boards';
+export { startCommunityListeners } from './services/communityListeners';
+export { communityReducers } from './services/communitySlice';

@@ -1,0 +1,45 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+export async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function selectRadio(name) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function enterText(testID, text) {
+  const input = await screen.findByTestId(testID);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+export async function fillPost({ title = 'Night shift', body = 'Heavy work, but fair.' } = {}) {
+  await enterText('composer-title', title);
+  await enterText('composer-body', body);
+}
+
+export async function fillReview(fields) {
+  await enterText('composer-site', 'Dongtan Center');
+  await selectRadio('Logistics');
+  await selectRadio('4 stars');
+  await fillPost(fields);
+}
+
+export async function submitPost() {
+  await userEvent.press(screen.getByTestId('composer-submit'));
+}
+
+export async function sendComment(body) {
+  await enterText('comment-input', body);
+  await pressButton('Send comment');
+}
+
+export async function confirmDialog() {
+  await userEvent.press(await screen.findByTestId('confirm-dialog-confirm'));
+}
+
+export async function deleteOpenPost() {
+  await pressButton('Post options');
+  await pressButton('Delete');
+  await confirmDialog();
+}
