@@ -1,1 +1,2 @@
+export { CompanySiteRatings } from './components/CompanySiteRatings';
 export { type SitesRoutes, sitesScreens } from './routes';

@@ -1,1 +1,57 @@
-export const sites = {};
+export const sites = {
+  reviewCount: { one: '%{number} review', other: '%{number} reviews' },
+  noReviews: 'No reviews yet',
+  showAll: 'Show all sites',
+  listTitle: 'Sites',
+  noSites: 'No sites found',
+  search: {
+    title: 'Search',
+    placeholder: 'Site name or keyword',
+    mostReviewed: 'Most reviewed sites',
+    promptTitle: 'Where are you working next?',
+    promptMessage: 'Type a site name to read its reviews before you go.',
+    posts: 'Posts',
+    noPosts: 'No posts with this keyword',
+    noResultsTitle: 'Nothing found',
+    noResultsMessage: 'Try a shorter word, or ask people who have worked there.',
+  },
+  detail: {
+    title: 'Site',
+    latestReview: 'Newest review: %{date}',
+    countingRule: "Each member's latest review counts once.",
+    conditions: 'What workers say',
+    answerCount: '%{yes} of %{total}',
+    noAnswers: 'No answers',
+    medianPay: "Median day's pay",
+    approximatePay: 'About %{amount}',
+    medianPayNote: "Rounded to 10,000 won. Nobody's own pay is shown.",
+    medianPayPending: 'Shown once five members have given their pay.',
+    reviews: 'Reviews',
+    questions: 'Questions',
+    writeReview: 'Write a review',
+    askQuestion: 'Ask a question',
+    empty: {
+      review: 'Worked here? Write the first review.',
+      qna: 'No questions yet. Ask before you go.',
+    },
+  },
+  company: {
+    title: 'Site reviews',
+    note: 'Matched by company name. Check that it is the same site.',
+    empty: 'No reviews under this company name',
+    search: 'Search by site name',
+  },
+  merge: {
+    title: 'Merge sites',
+    instruction: 'Choose the site that "%{source}" is a duplicate of.',
+    placeholder: 'Site name',
+    confirmTitle: 'Merge these sites?',
+    confirmMessage:
+      'The reviews and questions of "%{source}" move to "%{target}". This cannot be undone.',
+    confirm: 'Merge',
+    done: 'Sites merged',
+  },
+  apiErrors: {
+    same_site: 'These sites have already been merged.',
+  },
+};

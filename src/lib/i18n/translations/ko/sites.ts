@@ -1,3 +1,58 @@
 import type { sites as english } from '../en/sites';
 
-export const sites: typeof english = {};
+export const sites: typeof english = {
+  reviewCount: { one: '후기 %{number}개', other: '후기 %{number}개' },
+  noReviews: '아직 후기가 없어요',
+  showAll: '현장 모두 보기',
+  listTitle: '현장',
+  noSites: '찾는 현장이 없어요',
+  search: {
+    title: '검색',
+    placeholder: '현장 이름이나 검색어',
+    mostReviewed: '후기 많은 현장',
+    promptTitle: '내일 어느 현장 가세요?',
+    promptMessage: '현장 이름을 넣고 가기 전에 후기부터 확인해 보세요.',
+    posts: '글',
+    noPosts: '이 검색어가 들어간 글이 없어요',
+    noResultsTitle: '검색 결과가 없어요',
+    noResultsMessage: '더 짧은 말로 찾아보거나, 다녀온 분들께 물어보세요.',
+  },
+  detail: {
+    title: '현장',
+    latestReview: '최근 후기 %{date}',
+    countingRule: '한 사람당 가장 최근 후기 하나만 반영해요.',
+    conditions: '다녀온 사람들 말로는',
+    answerCount: '%{total}명 중 %{yes}명',
+    noAnswers: '응답 없음',
+    medianPay: '일당 중간값',
+    approximatePay: '약 %{amount}',
+    medianPayNote: '만 원 단위로 반올림했어요. 개인 일당은 공개하지 않아요.',
+    medianPayPending: '5명 이상 일당을 적으면 보여 드려요.',
+    reviews: '후기',
+    questions: '질문',
+    writeReview: '후기 쓰기',
+    askQuestion: '질문하기',
+    empty: {
+      review: '다녀오셨나요? 첫 후기를 남겨 주세요.',
+      qna: '아직 질문이 없어요. 가기 전에 물어보세요.',
+    },
+  },
+  company: {
+    title: '현장 후기',
+    note: '회사 이름으로 찾았어요. 같은 현장인지 확인해 보세요.',
+    empty: '이 회사 이름으로 된 후기가 없어요',
+    search: '현장 이름으로 찾아보기',
+  },
+  merge: {
+    title: '현장 합치기',
+    instruction: '"%{source}" 현장을 어느 현장으로 합칠지 골라 주세요.',
+    placeholder: '현장 이름',
+    confirmTitle: '두 현장을 합칠까요?',
+    confirmMessage: '"%{source}"의 후기와 질문이 "%{target}" 현장으로 옮겨져요. 되돌릴 수 없어요.',
+    confirm: '합치기',
+    done: '현장을 합쳤어요',
+  },
+  apiErrors: {
+    same_site: '이미 합쳐진 현장이에요.',
+  },
+};
