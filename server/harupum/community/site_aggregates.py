@@ -47,15 +47,21 @@ def merge_sites(moderator: User, source_site_id: UUID, target_site_id: UUID) -> 
 
     redirect_site(source, target)
     db.session.execute(update(Post).where(Post.site_id == source.id).values(site_id=target.id))
+    delete_aggregates(source.id)
     # The tallies cannot be added, because a member who reviewed both sites now counts once.
-    delete_aggregates([source.id, target.id])
-    [summary] = lock_summaries([target.id])
-    latest_reviews = _select_reviews(target.id).ext(distinct_on(Post.author_id))
-    replace_tallies(summary, removed=Counter(), added=_tally_reviews(latest_reviews))
-    _refresh_activity(summary)
+    rebuild_site_aggregates(target.id)
 
     details = {"sourceName": source.name, "targetName": target.name}
     record_moderator_action(moderator, "merge_sites", "site", target.id, details)
+
+
+def rebuild_site_aggregates(site_id: UUID) -> None:
+    """Recount all reviews of a site. The caller must exclude concurrent writes to its posts."""
+    delete_aggregates(site_id)
+    [summary] = lock_summaries([site_id])
+    latest_reviews = _select_reviews(site_id).ext(distinct_on(Post.author_id))
+    replace_tallies(summary, removed=Counter(), added=_tally_reviews(latest_reviews))
+    _refresh_activity(summary)
 
 
 def _select_reviews(site_id: UUID) -> Select[*tuple[Any, ...]]:

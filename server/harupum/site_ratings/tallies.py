@@ -52,9 +52,9 @@ def replace_tallies(summary: SiteSummary, *, removed: Tallies, added: Tallies) -
     _derive_summary(summary)
 
 
-def delete_aggregates(site_ids: Collection[UUID]) -> None:
-    db.session.execute(delete(SiteTally).where(SiteTally.site_id.in_(site_ids)))
-    db.session.execute(delete(SiteSummary).where(SiteSummary.site_id.in_(site_ids)))
+def delete_aggregates(site_id: UUID) -> None:
+    db.session.execute(delete(SiteTally).where(SiteTally.site_id == site_id))
+    db.session.execute(delete(SiteSummary).where(SiteSummary.site_id == site_id))
 
 
 def read_tallies(site_id: UUID, metrics: Collection[ReviewMetric]) -> Tallies:
