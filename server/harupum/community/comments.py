@@ -77,8 +77,7 @@ def erase_post_comments(post_id: UUID) -> None:
         .values(status=ContentStatus.DELETED, hidden_reason=None, body="")
         .returning(Comment.id)
     ).all()
-    for comment_id in comment_ids:
-        erase_stored_response(comment_id)
+    erase_stored_response(*comment_ids)
 
 
 def set_comment_status(
