@@ -21,7 +21,7 @@ def sync_jobs() -> None:
         click.echo(f"{source.provider}: started")
         run = sync_source(source, _print_progress)
         if run is None:
-            click.echo(f"{source.provider}: skipped, because another sync of it is running")
+            click.echo(f"{source.provider}: skipped, because another sync is running")
         elif run.error is None:
             click.echo(f"{source.provider}: finished")
         else:

@@ -52,11 +52,11 @@ ProgressCallback = Callable[[SyncRun], None]
 def sync_source(
     source: JobSource, on_progress: ProgressCallback = lambda _run: None
 ) -> SyncRun | None:
-    """Run `source` and record the outcome. Returns None if another process is running it.
+    """Run `source` and record the outcome. Returns None if another sync is running.
 
     A failure of the source is reported in `SyncRun.error` and not raised.
     """
-    with _try_lock_provider(source.provider) as is_acquired:
+    with _try_acquire_sync_lock() as is_acquired:
         if not is_acquired:
             return None
         state, run = _start_run(source)
@@ -84,10 +84,13 @@ def sync_source(
 
 
 @contextmanager
-def _try_lock_provider(provider: JobProvider) -> Iterator[bool]:
-    """Hold an advisory lock on a connection of its own, which the batch commits do not release."""
+def _try_acquire_sync_lock() -> Iterator[bool]:
+    """Hold an advisory lock on a connection of its own, which the batch commits do not release.
+
+    One lock covers all sources, because marking duplicates updates the rows of other sources.
+    """
     with db.engine.begin() as connection:
-        lock_key = func.hashtext(f"job_sync:{provider}")
+        lock_key = func.hashtext("job_sync")
         yield bool(connection.scalar(select(func.pg_try_advisory_xact_lock(lock_key))))
 
 

@@ -188,7 +188,7 @@ def test_success_resets_the_failure_count(sent_mails):
     assert sent_mails == []
 
 
-def test_source_is_skipped_while_another_sync_of_it_runs():
+def test_source_is_skipped_while_another_sync_runs():
     overlapping_runs = []
 
     sync_source(FakeSource([build_listing()]), lambda _run: overlapping_runs.append(sync_rows()))
