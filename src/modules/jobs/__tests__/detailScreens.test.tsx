@@ -32,6 +32,12 @@ describe('job detail', () => {
     expect(screen.getByRole('link', { name: notice })).toBeVisible();
   });
 
+  test("shows the ratings of the company's sites", async () => {
+    await renderJob('job-1');
+
+    expect(await screen.findByText('샘플 한결물류 이천허브')).toBeVisible();
+  });
+
   test('reports a browser that fails to open', async () => {
     openBrowserAsync.mockRejectedValueOnce(new Error('No matching browser activity'));
     await renderJob('job-1');

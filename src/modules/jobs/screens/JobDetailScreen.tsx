@@ -15,6 +15,7 @@ import { api, type Job } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import type { ScreenProps } from '@/lib/navigation';
 import { useServerQuery } from '@/lib/server-data';
+import { CompanySiteRatings } from '@/modules/sites';
 
 import { FilingNumber } from '../components/FilingNumber';
 import { JobFacts } from '../components/JobFacts';
@@ -50,6 +51,7 @@ export function JobDetailScreen({ navigation, route }: ScreenProps<'JobDetail'>)
         {(job) => (
           <ScreenScrollView>
             <JobFacts job={job} />
+            <CompanySiteRatings company={job.company} />
             <Notice message={t('jobs.detail.disclaimer')} />
             <FilingNumber />
             <SourceAttribution provider={job.provider} />
