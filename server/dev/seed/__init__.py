@@ -1,24 +1,17 @@
 """Test logins and sample content for an empty development database."""
 
-from importlib import import_module
-from importlib.util import find_spec
-
 from sqlalchemy import select
 
 from dev.seed.accounts import create_sample_members, create_test_logins
+from dev.seed.community import seed_community
+from dev.seed.draws import seed_draws
+from dev.seed.essentials import seed_essentials
+from dev.seed.incentives import seed_incentives
+from dev.seed.jobs import seed_jobs
+from dev.seed.moderation import seed_moderation
+from dev.seed.notifications import seed_notifications
 from harupum.accounts.models import User
 from harupum.core.extensions import db
-
-_PACKAGES = (
-    "jobs",
-    "sites",
-    "community",
-    "draws",
-    "incentives",
-    "notifications",
-    "essentials",
-    "moderation",
-)
 
 
 def seed_empty_database(*, has_sample_content: bool) -> None:
@@ -27,7 +20,11 @@ def seed_empty_database(*, has_sample_content: bool) -> None:
     test_logins = create_test_logins()
     if has_sample_content:
         members = create_sample_members(test_logins)
-        for package in _PACKAGES:
-            if find_spec(f"dev.seed.{package}"):
-                getattr(import_module(f"dev.seed.{package}"), f"seed_{package}")(members)
+        seed_jobs(members)
+        seed_community(members)
+        seed_draws(members)
+        seed_incentives(members)
+        seed_notifications(members)
+        seed_essentials(members)
+        seed_moderation(members)
     db.session.commit()

@@ -4,6 +4,7 @@ import logging
 from typing import Protocol
 
 from celery import shared_task
+from celery.exceptions import SoftTimeLimitExceeded
 from flask import current_app
 from flask_mail import Message
 
@@ -28,7 +29,13 @@ def mail_operator(subject: str, body: str) -> None:
     enqueue_after_commit(send_operator_mail, subject, body)
 
 
-@shared_task(autoretry_for=(OSError,), retry_backoff=30, max_retries=10)
+# Flask-Mail has no SMTP timeout, so the time limit ends a stalled connection.
+@shared_task(
+    soft_time_limit=60,
+    autoretry_for=(OSError, SoftTimeLimitExceeded),
+    retry_backoff=30,
+    max_retries=10,
+)
 def send_operator_mail(subject: str, body: str) -> None:
     recipient = get_settings().operator_email
     if recipient is None:
