@@ -25,7 +25,7 @@ export function EntriesHashCard({
         {t('tickets.entries.hashTitle')}
       </AppText>
       <AppText selectable variant="bodySmall">
-        {entriesHash}
+        {entriesHash.match(/.{8}/g)?.join(' ')}
       </AppText>
       <AppText variant="bodySmall" color="textSecondary">
         {t('tickets.entries.hashHint', {

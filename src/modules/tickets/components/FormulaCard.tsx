@@ -20,7 +20,7 @@ export function FormulaCard({ draw }: FormulaCardProps): ReactNode {
   const quotient = Math.floor(product / ticketCount);
   const remainder = product % ticketCount;
   const steps = [
-    { label: t('tickets.formula.sum'), equation: `${winningNumbers.join(' + ')} = ${sum}` },
+    { label: t('tickets.formula.sum'), equation: `${winningNumbers.join(' + ')} =\u00a0${sum}` },
     { label: t('tickets.formula.product'), equation: `${sum} × ${bonus} = ${product}` },
     {
       label: t('tickets.formula.remainder'),

@@ -8,7 +8,7 @@ import { colors, type Hue, hues, iconSizes, radii, spacing } from '@/theme';
 
 // The lottery's own ball colours for 1–10, 11–20, 21–30, 31–40 and 41–45.
 const BALL_HUES: Hue[] = ['amber', 'blue', 'rose', 'slate', 'green'];
-const BALL_SIZE = 32;
+const BALL_SIZE = 30;
 
 interface LotteryNumbersProps {
   winningNumbers: number[];

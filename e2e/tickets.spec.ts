@@ -1,0 +1,61 @@
+import { expect, saveScreenshot, test } from './support/fixtures';
+
+for (const [language, width] of [
+  ['ko', 360],
+  ['en', 320],
+]) {
+  const viewport = { width, height: 740 };
+
+  test(`a new member checks in and reads the rules in ${language}`, async ({ openApp, server }) => {
+    const page = await openApp({ account: await server.registerMember(), language, viewport });
+
+    await page.getByTestId('tab-tickets').click();
+    await expect(page.getByTestId('tickets-count')).toContainText('0');
+    await saveScreenshot(page, `tickets-1-tab-${language}`);
+    await page.getByTestId('tickets-checkin').click();
+
+    await expect(page.getByTestId('tickets-count')).toContainText('1');
+    await expect(page.getByTestId('tickets-checkin')).toBeDisabled();
+    await page.getByTestId('tickets-rules').click();
+    await saveScreenshot(page, `tickets-2-rules-${language}`);
+  });
+
+  test(`a winner opens a voucher and checks the draw in ${language}`, async ({
+    openApp,
+    server,
+  }) => {
+    const { http } = await server.signIn('member');
+    const [prize] = (await http.get('/prizes')).data.items;
+    const { voucherCode } = (await http.put(`/prizes/${prize.id}/claim`)).data;
+    const page = await openApp({ language, viewport });
+
+    await page.getByTestId('tab-tickets').click();
+    await expect(page.getByText(voucherCode)).toBeVisible();
+    await saveScreenshot(page, `tickets-3-prize-${language}`);
+    await page.getByTestId(`draw-card-${prize.weekId}`).click();
+    await page.getByTestId('draw-formula-result').scrollIntoViewIfNeeded();
+    await saveScreenshot(page, `tickets-4-formula-${language}`);
+    await page.getByTestId('draw-open-entries').scrollIntoViewIfNeeded();
+    await saveScreenshot(page, `tickets-5-hash-${language}`);
+    await page.getByTestId('draw-open-entries').click();
+
+    await expect(page.getByTestId('draw-entry-0')).toBeVisible();
+    await saveScreenshot(page, `tickets-6-entries-${language}`);
+  });
+
+  test(`the operator adds a voucher code in ${language}`, async ({ openApp }) => {
+    const page = await openApp({ account: 'moderator', language, viewport });
+    await page.getByTestId('tab-more').click();
+    await page.getByTestId('more-operator').click();
+    await page.getByRole('button', { name: /Weekly draw|주간 추첨/ }).click();
+    await expect(page.getByTestId('manage-edit-prize')).toBeVisible();
+    await saveScreenshot(page, `tickets-7-manage-${language}`);
+
+    await page.getByTestId('manage-add-vouchers').click();
+    await page.getByRole('textbox').fill(`CODE-${language}-0001`);
+    await saveScreenshot(page, `tickets-8-vouchers-${language}`);
+    await page.getByTestId('operator-form-submit').click();
+
+    await expect(page.getByTestId('manage-edit-prize')).toBeVisible();
+  });
+}
