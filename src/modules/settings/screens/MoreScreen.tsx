@@ -39,14 +39,14 @@ export function MoreScreen(): ReactNode {
       {member?.role === 'moderator' && (
         <ListRow
           icon={Wrench}
-          title={t('settings.more.operator')}
+          title={t('moderation.operator.title')}
           onPress={() => navigate('OperatorHome')}
           testID="more-operator"
         />
       )}
       <ListRow
         icon={Inbox}
-        title={t('settings.more.inbox')}
+        title={t('notifications.inbox.title')}
         trailing={
           unreadCount > 0 && (
             <Badge tone="success" label={t('settings.more.unread', { count: unreadCount })} />
@@ -59,13 +59,13 @@ export function MoreScreen(): ReactNode {
       <SectionHeading title={t('settings.more.sections.tools')} />
       <ListRow
         icon={Scale}
-        title={t('settings.more.laborRights')}
+        title={t('laborRights.title')}
         onPress={() => navigate('LaborRights')}
         testID="more-labor-rights"
       />
       <ListRow
         icon={HardHat}
-        title={t('settings.more.essentials')}
+        title={t('essentials.title')}
         onPress={() => requireMember(() => navigate('Essentials'))}
         testID="more-essentials"
       />
@@ -79,13 +79,13 @@ export function MoreScreen(): ReactNode {
       <SectionHeading title={t('settings.more.sections.activity')} />
       <ListRow
         icon={MessageSquareText}
-        title={t('settings.more.myPosts')}
+        title={t('community.myPosts.title')}
         onPress={() => requireMember(() => navigate('MyPosts'))}
         testID="more-my-posts"
       />
       <ListRow
         icon={UserX}
-        title={t('settings.more.blockedUsers')}
+        title={t('moderation.blockedUsers.title')}
         onPress={() => requireMember(() => navigate('BlockedUsers'))}
         testID="more-blocked-users"
       />
@@ -93,7 +93,7 @@ export function MoreScreen(): ReactNode {
       <SectionHeading title={t('settings.more.sections.settings')} />
       <ListRow
         icon={Bell}
-        title={t('settings.more.notificationSettings')}
+        title={t('notifications.settings.title')}
         onPress={() => requireMember(() => navigate('NotificationSettings'))}
         testID="more-notification-settings"
       />
@@ -134,7 +134,7 @@ export function MoreScreen(): ReactNode {
       />
       <ListRow
         icon={Database}
-        title={t('settings.more.dataCredits')}
+        title={t('jobs.credits.title')}
         onPress={() => navigate('DataCredits')}
         testID="more-data-credits"
       />

@@ -21,7 +21,8 @@ export const privacyPolicy: DocumentSection[] = [
     heading: 'What others can see',
     paragraphs: [
       'Anyone can read your posts, photos and comments, with your current nickname. A face, a date or a detail of your shift can still identify you, so check before you post.',
-      'The pay you enter in a review is shown to others only as part of a site’s summary.',
+      'The pay you enter in a review is shown to others only as part of a rounded median of at least five members.',
+      'If you win a draw, your nickname appears with the result.',
       'Other members never see your birth year, blocks or reports. The operator’s screens do not show who made a report.',
     ],
   },
@@ -30,25 +31,25 @@ export const privacyPolicy: DocumentSection[] = [
     paragraphs: [
       'Your work log is never sent to the server. It leaves the phone only when you share an export or a backup yourself.',
       'Birth date, birth time and gender for the fortune are stored after separate consent, and never leave the phone. You can delete them or withdraw consent there at any time.',
-      'The phone also holds your sign-in and recovery code in secure storage, drafts, unsent items and copies of lists for offline use.',
+      'The phone also holds your sign-in and recovery code in secure storage, drafts, unsent items, copies of lists for offline use, and your recent job searches, with a position rounded to about 1 km if you used “near me”.',
     ],
   },
   {
     heading: 'What is used but not kept',
     paragraphs: [
       'Your approximate location is sent only when you choose “near me”, to find jobs. Neither it nor your search words are stored or logged on the server.',
-      'Your IP address is not stored or logged. To limit abuse, sign-up and sign-in attempts are counted for up to an hour under a keyed hash of the address.',
+      'Your IP address is not stored or logged. To limit abuse, sign-ups, sign-ins and downloads of draw lists are counted for up to an hour under a keyed hash of the address.',
     ],
   },
   {
     heading: 'How long we keep it',
     paragraphs: [
       'Account details, blocks, likes, tickets, alert settings and the installation id: until you delete your account, when they are erased at once.',
-      'Posts, comments and photos: until you delete them. Their text and photo files are then erased. A photo that was never attached to a post is erased after 24 hours.',
+      'Posts, comments and photos: until you delete them. Their text and photo files are then erased; what remains is the fact that your account wrote something, and when. A photo that was never attached to a post is erased after 24 hours.',
       'Notifications: 30 days.',
       'Receipts that stop a resent item from being posted twice: 365 days, or until you delete your account.',
       'A copy of reported text: until the operator decides on the report, even if its author deletes it first.',
-      'Draw results, report outcomes and the record of the operator’s actions: for as long as the service runs.',
+      'Site names, draw results, report outcomes and the record of the operator’s actions: for as long as the service runs. Deleting your account unlinks you from your prizes and from the reports you made.',
       'After account deletion, posts and comments that you chose to leave show “(deleted user)”. They stay attached to an empty account record that has no nickname or birth year.',
     ],
   },

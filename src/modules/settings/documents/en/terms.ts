@@ -61,7 +61,7 @@ export const terms: DocumentSection[] = [
       'At closing, the week’s tickets are ordered by their random ids and numbered from 0. The winning number is the sum of that Saturday’s six national lottery numbers, times the bonus number, modulo the ticket count. With several prizes, the following numbers win too, wrapping around to 0.',
       'No ticket wins twice, but a member can hold several winning tickets. A ticket removed after closing keeps its number; if it wins, that prize is not awarded.',
       'If the lottery result is late, the draw waits for it. A week without tickets has no winner.',
-      'Winners collect a voucher code in Tickets. Deleting your account forfeits any prize that you have not collected. Using several accounts or posting spam to earn tickets can lead to suspension.',
+      'Winners’ nicknames are published with the result. Winners collect a voucher code in Tickets. Deleting your account forfeits any prize that you have not collected. Using several accounts or posting spam to earn tickets can lead to suspension.',
       'The operator runs the draw. Apple, Google and the national lottery are not sponsors and are not involved.',
     ],
   },
