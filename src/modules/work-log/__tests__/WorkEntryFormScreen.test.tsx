@@ -137,6 +137,23 @@ describe('adding an entry', () => {
     expect(await screen.findByText(/Jan 8 is your eighth day this month/)).toBeOnTheScreen();
   });
 
+  it('does not repeat the pension notice on the ninth day', async () => {
+    const entries = [1, 2, 3, 4, 5, 6, 7, 8].map((day) => buildEntry({ date: `2026-10-0${day}` }));
+    await openAddForm({ date: '2026-10-09', entries });
+
+    await pressLabel('예시물류 동탄1센터');
+
+    expect(screen.queryByText(/eighth day/)).toBeNull();
+  });
+
+  it('shows the pay that a site chip filled in beside Save', async () => {
+    await openAddForm({ entries: [buildEntry({ date: '2026-10-30', payWon: 175_000 })] });
+
+    await pressLabel('예시물류 동탄1센터');
+
+    expect(await screen.findByText('175,000 won')).toBeOnTheScreen();
+  });
+
   it('says when the site already has an entry on that date', async () => {
     await openAddForm({ entries: [buildEntry({ date: '2027-01-31' })] });
 

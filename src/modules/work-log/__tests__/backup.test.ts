@@ -24,8 +24,9 @@ describe('readBackupFile', () => {
     ['a CSV statement', '"날짜","현장"\r\n', 'notBackup'],
     ["another app's JSON", '{"version":1,"entries":[]}', 'notBackup'],
     ['JSON null', 'null', 'notBackup'],
-    ['a truncated backup', backupText.slice(0, -20), 'truncated'],
-    ['a backup without entries', editBackup({ entries: undefined }), 'truncated'],
+    ['a truncated backup', backupText.slice(0, -20), 'damaged'],
+    ['a backup without entries', editBackup({ entries: undefined }), 'damaged'],
+    ['a version that is text', editBackup({ version: '1' }), 'damaged'],
     ['a later version', editBackup({ version: 2 }), 'newerVersion'],
   ])('rejects %s', async (_description, text, code) => {
     await expect(readText(text)).rejects.toMatchObject({ problem: { code } });

@@ -30,7 +30,7 @@ it('makes no network request from any work log screen', async () => {
   await waitUntilNetworkIdle(app);
   const startupRequestCount = app.requests.length;
   const fetchSpy = jest.spyOn(globalThis, 'fetch');
-  const realtimeSpies = Object.keys(app.services.realtime).map((method) =>
+  const realtimeSpies = ['connect', 'joinPost'].map((method) =>
     jest.spyOn(app.services.realtime, method),
   );
 

@@ -56,7 +56,7 @@ export function CalendarDay({ date, isToday, entries = [], onPress }: CalendarDa
       style={styles.target}
       testID={`work-log-day-${date}`}
     >
-      <View style={[styles.cell, hasWork && styles.paidCell, isUnpaid && styles.unpaidCell]}>
+      <View style={[styles.cell, hasWork && paymentStyles.paid, isUnpaid && paymentStyles.unpaid]}>
         <View style={[styles.dayNumber, isToday && styles.todayNumber]}>
           <AppText
             variant="label"
@@ -73,7 +73,7 @@ export function CalendarDay({ date, isToday, entries = [], onPress }: CalendarDa
         )}
         {manDays > 0 && (
           <AppText {...FIGURE_PROPS} style={[figureStyle, styles.manDays]}>
-            ×{manDays}
+            {Number.isInteger(manDays) ? manDays.toFixed(1) : manDays}
           </AppText>
         )}
       </View>
@@ -81,8 +81,14 @@ export function CalendarDay({ date, isToday, entries = [], onPress }: CalendarDa
   );
 }
 
+export const paymentStyles = StyleSheet.create({
+  paid: { borderColor: hues.green.border, backgroundColor: hues.green.fill },
+  // The dashed outline distinguishes an unpaid day without color.
+  unpaid: { borderStyle: 'dashed', borderColor: hues.amber.dot, backgroundColor: hues.amber.fill },
+});
+
 const styles = StyleSheet.create({
-  target: { flexGrow: 1, minHeight: 52, padding: 1 },
+  target: { flexGrow: 1, minHeight: 48, padding: 1 },
   cell: {
     flexGrow: 1,
     alignItems: 'center',
@@ -90,13 +96,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.transparent,
     borderRadius: radii.control,
-  },
-  paidCell: { backgroundColor: hues.green.fill },
-  // The dashed outline distinguishes an unpaid day without color.
-  unpaidCell: {
-    borderStyle: 'dashed',
-    borderColor: hues.amber.dot,
-    backgroundColor: hues.amber.fill,
   },
   dayNumber: { alignItems: 'center', minWidth: 26, borderRadius: radii.pill },
   todayNumber: { backgroundColor: colors.primary },

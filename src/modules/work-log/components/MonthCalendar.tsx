@@ -11,6 +11,7 @@ import { groupBy } from '../services/collections';
 import { buildCalendarWeeks } from '../services/months';
 import type { WorkEntry } from '../services/workEntry';
 import { CALENDAR_FONT_SCALE, CalendarDay, getDateColor } from './CalendarDay';
+import { CalendarLegend } from './CalendarLegend';
 
 const SWIPE_ACTIVATION_DISTANCE = 20;
 const SWIPE_COMPLETION_DISTANCE = 60;
@@ -39,8 +40,8 @@ export function MonthCalendar({
     .runOnJS(true)
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .failOffsetY([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
-    .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) >= SWIPE_COMPLETION_DISTANCE) {
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && Math.abs(translationX) >= SWIPE_COMPLETION_DISTANCE) {
         onStep(-Math.sign(translationX));
       }
     });
@@ -77,6 +78,7 @@ export function MonthCalendar({
             ))}
           </View>
         ))}
+        {entries.length > 0 && <CalendarLegend entries={entries} />}
       </View>
     </GestureDetector>
   );

@@ -16,6 +16,8 @@ import type { WorkEntry } from '../services/workEntry';
 interface UnpaidMonthSectionProps {
   month: string;
   entries: readonly WorkEntry[];
+  /** The site's own button then covers this month. */
+  isOnlyMonth: boolean;
   onMarkPaid: (entries: readonly WorkEntry[]) => void;
 }
 
@@ -23,6 +25,7 @@ interface UnpaidMonthSectionProps {
 export function UnpaidMonthSection({
   month,
   entries,
+  isOnlyMonth,
   onMarkPaid,
 }: UnpaidMonthSectionProps): ReactNode {
   const { t, language } = useTranslation();
@@ -60,7 +63,7 @@ export function UnpaidMonthSection({
             </AppText>
           </View>
         </Touchable>
-        {renderPaidButton(monthLabel, entries)}
+        {!isOnlyMonth && renderPaidButton(monthLabel, entries)}
       </View>
       {isExpanded &&
         entries.map((entry) => {

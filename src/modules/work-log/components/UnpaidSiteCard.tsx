@@ -30,6 +30,7 @@ export const UnpaidSiteCard = memo(function UnpaidSiteCard({
           key={month}
           month={month}
           entries={monthEntries}
+          isOnlyMonth={entriesByMonth.size === 1}
           onMarkPaid={onMarkPaid}
         />
       ))}

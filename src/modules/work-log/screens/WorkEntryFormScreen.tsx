@@ -2,16 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DateTimeField } from '@/components/DateTimeField';
 import {
-  AppText,
-  Button,
   Card,
   DetailScreen,
   FormTextField,
-  Notice,
   SwitchRow,
   useDiscardGuard,
   useToast,
@@ -22,6 +19,7 @@ import { useAppDispatch } from '@/lib/redux';
 import { spacing } from '@/theme';
 
 import { DeductionFields } from '../components/form/DeductionFields';
+import { FormFooter } from '../components/form/FormFooter';
 import { PayFields } from '../components/form/PayFields';
 import { RecentSiteChips } from '../components/form/RecentSiteChips';
 import { ReviewSiteRow } from '../components/form/ReviewSiteRow';
@@ -79,36 +77,17 @@ export function WorkEntryFormScreen({
     }
   }
 
-  const footer = (
-    <>
-      {formState.errors.root?.message && (
-        <Notice tone="error" message={formState.errors.root.message} />
-      )}
-      <View style={styles.buttons}>
-        {storedEntry && (
-          <Button
-            variant="dangerText"
-            size="large"
-            label={t('common.delete')}
-            onPress={() => deleteStoredEntry(storedEntry)}
-          />
-        )}
-        <Button
-          size="large"
-          label={t('common.save')}
-          loading={formState.isSubmitting}
-          onPress={form.handleSubmit(saveDraft)}
-          style={styles.saveButton}
-        />
-      </View>
-    </>
-  );
-
   return (
     <DetailScreen
       scrollable
       title={t(storedEntry ? 'workLog.form.editTitle' : 'workLog.form.addTitle')}
-      footer={footer}
+      footer={
+        <FormFooter
+          control={control}
+          onSave={form.handleSubmit(saveDraft)}
+          onDelete={storedEntry && (() => deleteStoredEntry(storedEntry))}
+        />
+      }
       testID="work-log-form"
     >
       <Controller
@@ -157,15 +136,10 @@ export function WorkEntryFormScreen({
       </Card>
       <FormTextField control={control} name="memo" label={t('workLog.form.memo')} multiline />
       {storedEntry && <ReviewSiteRow site={storedEntry.site} />}
-      <AppText variant="bodySmall" color="textSecondary">
-        {t('workLog.notices.reinstall')}
-      </AppText>
     </DetailScreen>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  saveButton: { flexGrow: 1 },
 });

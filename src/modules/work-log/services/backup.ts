@@ -9,13 +9,15 @@ const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 const BACKUP_FORMAT = 'harupum-work-log';
 const BACKUP_VERSION = 1;
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
-const bodySchema = z.object({ entries: z.array(z.unknown()) });
+const headerSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.unknown().optional(),
+});
+const bodySchema = z.object({ version: z.literal(BACKUP_VERSION), entries: z.array(z.unknown()) });
 
 export type BackupProblem =
   | {
-      code:
-        'tooLarge' | 'unreadableFile' | 'emptyFile' | 'notBackup' | 'truncated' | 'newerVersion';
+      code: 'tooLarge' | 'unreadableFile' | 'emptyFile' | 'notBackup' | 'damaged' | 'newerVersion';
     }
   | { code: 'invalidEntry'; entryNumber: number; field: string };
 
@@ -48,12 +50,12 @@ export function parseBackup(text: string): WorkEntry[] {
   if (!header.success) {
     throw new InvalidBackupError({ code: 'notBackup' });
   }
-  if (header.data.version > BACKUP_VERSION) {
+  if (typeof header.data.version === 'number' && header.data.version > BACKUP_VERSION) {
     throw new InvalidBackupError({ code: 'newerVersion' });
   }
   const body = bodySchema.safeParse(document);
   if (!body.success) {
-    throw new InvalidBackupError({ code: 'truncated' });
+    throw new InvalidBackupError({ code: 'damaged' });
   }
   return body.data.entries.map(parseEntry);
 }
@@ -65,7 +67,7 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    const code = text.includes(BACKUP_FORMAT) ? 'truncated' : 'notBackup';
+    const code = text.includes(BACKUP_FORMAT) ? 'damaged' : 'notBackup';
     throw new InvalidBackupError({ code });
   }
 }

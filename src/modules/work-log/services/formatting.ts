@@ -4,7 +4,7 @@ import { formatInteger } from '@/lib/money';
 
 import { isOvernightShift, MINUTES_PER_HOUR, type ShiftTimes } from './shift';
 import type { Totals } from './totals';
-import type { WorkEntry } from './workEntry';
+import type { WorkEntryDraft } from './workEntry';
 
 export function joinDetails(details: readonly (string | null | false)[]): string {
   return details.filter(Boolean).join(' · ');
@@ -39,7 +39,7 @@ export function formatCompactWon(won: number, language: Language): string {
 }
 
 /** Describes the times, duration and man-days of `entry` on one line. */
-export function describeEntryWork(entry: WorkEntry, t: Translate): string {
+export function describeEntryWork(entry: WorkEntryDraft, t: Translate): string {
   return joinDetails([
     entry.shift && formatShiftTimes(entry.shift, t),
     formatDuration(entry.workedMinutes, t),

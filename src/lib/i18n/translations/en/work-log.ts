@@ -28,11 +28,9 @@ export const workLog = {
     unreadableMonths: 'Could not read %{months}. Those entries are left out here.',
   },
   totals: {
-    days: 'Days',
-    hours: 'Hours',
-    manDays: 'Man-days',
     gross: 'Gross pay',
     net: 'Est. take-home',
+    paid: 'Paid',
     unpaid: 'Not yet paid',
   },
   entry: {
@@ -96,6 +94,7 @@ export const workLog = {
   },
   netPay: {
     title: 'Estimated take-home pay',
+    dateTotal: 'Total of %{count} entries at this site on this date',
     incomeTax: 'Income tax',
     localTax: 'Local income tax',
     employmentInsurance: 'Employment insurance',
@@ -194,7 +193,7 @@ export const workLog = {
       tooLarge: 'The file is larger than %{max} MB. Choose a Harupum backup file.',
       emptyFile: 'The file is empty. Download it again.',
       notBackup: 'This is not a Harupum backup. Choose a file named harupum-backup-….json.',
-      truncated: 'The backup is cut off or damaged. Download it again or choose another one.',
+      damaged: 'The backup is cut off or damaged. Download it again or choose another one.',
       newerVersion: 'A newer version of Harupum made this backup. Update the app first.',
       invalidEntry: 'Entry %{entryNumber} in the backup is damaged (%{field}). Choose another one.',
     },

@@ -30,11 +30,9 @@ export const workLog: typeof english = {
     unreadableMonths: '%{months} 기록을 읽지 못해서 여기에는 빠져 있어요.',
   },
   totals: {
-    days: '근무일',
-    hours: '근무 시간',
-    manDays: '공수',
     gross: '세전 수입',
     net: '예상 실수령',
+    paid: '받은 돈',
     unpaid: '못 받은 돈',
   },
   entry: {
@@ -98,6 +96,7 @@ export const workLog: typeof english = {
   },
   netPay: {
     title: '예상 실수령액',
+    dateTotal: '이 날 이 현장 %{count}건 합계',
     incomeTax: '소득세',
     localTax: '지방소득세',
     employmentInsurance: '고용보험',
@@ -112,8 +111,8 @@ export const workLog: typeof english = {
     minimumWageTitle: '최저임금보다 적어요',
     minimumWage: '%{date} 일당은 시급으로 %{hourly}이에요. %{year}년 최저임금은 %{minimum}이에요.',
     openRights: '내 권리 알아보기',
-    socialInsuranceTitle: '국민연금·건강보험을 뗄 수 있어요',
-    socialInsurance: '%{site}에서 %{date}에 이 달 8일째가 돼요.',
+    socialInsuranceTitle: '국민연금·건강보험료를 뗄 수 있어요',
+    socialInsurance: '%{date}은 %{site}에서 이 달 8일째 근무예요.',
     reinstall:
       '근무 기록은 이 휴대폰에만 있어요. 앱을 다시 설치하거나 휴대폰을 바꾸면 사라지니 백업해 두세요.',
     openBackup: '백업하기',
@@ -196,7 +195,7 @@ export const workLog: typeof english = {
       tooLarge: '파일이 %{max}MB보다 커요. 하루품 백업 파일을 골라 주세요.',
       emptyFile: '빈 파일이에요. 다시 내려받아 주세요.',
       notBackup: '하루품 백업 파일이 아니에요. harupum-backup-….json 파일을 골라 주세요.',
-      truncated: '백업 파일이 잘렸거나 손상됐어요. 다시 내려받거나 다른 백업을 골라 주세요.',
+      damaged: '백업 파일이 잘렸거나 손상됐어요. 다시 내려받거나 다른 백업을 골라 주세요.',
       newerVersion: '더 새로운 버전에서 만든 백업이에요. 앱을 먼저 업데이트해 주세요.',
       invalidEntry:
         '백업의 %{entryNumber}번째 기록이 손상됐어요(%{field}). 다른 백업을 골라 주세요.',

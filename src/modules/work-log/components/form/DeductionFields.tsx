@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { ChipGroup, Divider, Field } from '@/components/ui';
+import { AppText, ChipGroup, Divider, Field } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 
 import { useValidDraft, type EntryFormControl } from '../../hooks/useEntryForm';
@@ -22,9 +22,12 @@ interface DeductionFieldsProps {
 export function DeductionFields({ control, entryId }: DeductionFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'deductionType' });
-  const rates = getPayRates(useWatch({ control, name: 'date' }));
+  const date = useWatch({ control, name: 'date' });
+  const rates = getPayRates(date);
   const draft = useValidDraft(control);
-  const otherEntries = useOtherSiteEntries(control, entryId);
+  const sameDateEntries = useOtherSiteEntries(control, entryId).filter(
+    (entry) => entry.date === date,
+  );
 
   function getLabel(deductionType: DeductionType): string {
     const name = t(`workLog.deductionTypes.${deductionType}`);
@@ -49,9 +52,12 @@ export function DeductionFields({ control, entryId }: DeductionFieldsProps): Rea
       {draft && draft.deductionType !== 'none' && (
         <>
           <Divider />
-          <NetPayBreakdown
-            entries={[draft, ...otherEntries.filter((entry) => entry.date === draft.date)]}
-          />
+          {sameDateEntries.length > 0 && (
+            <AppText variant="label">
+              {t('workLog.netPay.dateTotal', { count: sameDateEntries.length + 1 })}
+            </AppText>
+          )}
+          <NetPayBreakdown entries={[draft, ...sameDateEntries]} />
         </>
       )}
     </>

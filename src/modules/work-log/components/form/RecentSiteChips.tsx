@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { ChipGroup, Field } from '@/components/ui';
+import { ChipGroup, Field, Notice } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 
 import type { EntryForm } from '../../hooks/useEntryForm';
@@ -13,14 +13,15 @@ import { getSiteKey, groupBySite } from '../../services/sites';
 const RECENT_MONTH_COUNT = 3;
 const MAX_SITE_COUNT = 8;
 
+/** Before the first entry there are no sites, and the reinstall warning is shown instead. */
 export function RecentSiteChips({ form }: { form: EntryForm }): ReactNode {
   const { t } = useTranslation();
-  const { entries } = useStoredMonths(RECENT_MONTH_COUNT);
+  const { entries, isLoading } = useStoredMonths(RECENT_MONTH_COUNT);
   const recentSites = useMemo(() => groupBySite(entries).slice(0, MAX_SITE_COUNT), [entries]);
   const typedSiteKey = getSiteKey(useWatch({ control: form.control, name: 'site' }));
 
   if (recentSites.length === 0) {
-    return null;
+    return !isLoading && <Notice tone="neutral" message={t('workLog.notices.reinstall')} />;
   }
   return (
     <Field label={t('workLog.form.recentSites')}>

@@ -6,6 +6,7 @@ import { useTranslation } from '@/lib/i18n';
 
 import type { EntryFormControl } from '../../hooks/useEntryForm';
 import { useOtherSiteEntries } from '../../hooks/useOtherSiteEntries';
+import { findSocialInsuranceThresholds } from '../../services/notices';
 import { SocialInsuranceNotice } from '../SocialInsuranceNotice';
 
 interface SiteNoticesProps {
@@ -18,13 +19,16 @@ export function SiteNotices({ control, entryId }: SiteNoticesProps): ReactNode {
   const { t } = useTranslation();
   const [date, site] = useWatch({ control, name: ['date', 'site'] });
   const otherEntries = useOtherSiteEntries(control, entryId);
+  const isBelowThreshold = findSocialInsuranceThresholds(otherEntries).length === 0;
 
   return (
     <>
       {otherEntries.some((entry) => entry.date === date) && (
         <Notice message={t('workLog.form.duplicate')} />
       )}
-      <SocialInsuranceNotice monthEntries={[{ date, site }, ...otherEntries]} />
+      {isBelowThreshold && (
+        <SocialInsuranceNotice monthEntries={[{ date, site }, ...otherEntries]} />
+      )}
     </>
   );
 }
