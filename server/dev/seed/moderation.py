@@ -49,7 +49,7 @@ def _seed_suspension(members: SeedMembers) -> None:
     post_id = _create_post(
         members.suspended,
         "하루 50만 원 보장",
-        "힘든 일 그만하세요. 통장만 빌려주면 당일 입금합니다.",
+        "통장만 빌려주면 당일 입금합니다.",
     )
     hide_content(members.moderator, TargetType.POST, post_id, HiddenReason.SPAM, note="")
     suspend_author(members.moderator, TargetType.POST, post_id, SuspensionDuration.INDEFINITE)

@@ -58,9 +58,7 @@ export const ManagedItemCard = memo(function ManagedItemCard({
       <View style={styles.summary}>
         <ProductImage uri={item.imageUrl} size={56} />
         <View style={styles.fill}>
-          <AppText variant="bodyStrong" testID="managed-item-name">
-            {name}
-          </AppText>
+          <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>
             {item.affiliateUrl}
           </AppText>

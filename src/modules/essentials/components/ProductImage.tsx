@@ -21,7 +21,6 @@ export function ProductImage({ uri, size }: ProductImageProps): ReactNode {
       recyclingKey={uri}
       contentFit="cover"
       style={[styles.image, { width: size, height: size }]}
-      testID="product-image"
     />
   );
 }
