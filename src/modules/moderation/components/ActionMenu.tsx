@@ -109,7 +109,7 @@ function ModeratorRows({ target, onComplete, onSelectStep }: ActionMenuProps): R
   return (
     <>
       <SectionHeading title={t('moderation.operator.title')} />
-      {target.isHidden ? (
+      {target.isHidden && (
         <ListRow
           variant="plain"
           icon={Eye}
@@ -118,16 +118,15 @@ function ModeratorRows({ target, onComplete, onSelectStep }: ActionMenuProps): R
           onPress={restoreTarget}
           testID="content-actions-restore"
         />
-      ) : (
-        <ListRow
-          variant="plain"
-          destructive
-          icon={EyeOff}
-          title={t('moderation.hide.action')}
-          onPress={() => onSelectStep('hide')}
-          testID="content-actions-hide"
-        />
       )}
+      <ListRow
+        variant="plain"
+        destructive
+        icon={EyeOff}
+        title={t(target.isHidden ? 'moderation.hide.changeReason' : 'moderation.hide.action')}
+        onPress={() => onSelectStep('hide')}
+        testID="content-actions-hide"
+      />
       {target.authorNickname !== null && (
         <ListRow
           variant="plain"

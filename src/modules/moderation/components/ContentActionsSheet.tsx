@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { Sheet, useConfirm, useToast } from '@/components/ui';
+import { Sheet, useConfirmDiscard, useToast } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 
 import type { ActionStep, ContentTarget } from '../types';
@@ -29,7 +29,7 @@ function OpenSheet({
   onBlocked,
 }: ContentActionsSheetProps & { target: ContentTarget }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const showToast = useToast();
   const [step, setStep] = useState(initialStep);
   const [hasUnsavedNote, setHasUnsavedNote] = useState(false);
@@ -40,16 +40,7 @@ function OpenSheet({
   }
 
   async function requestClose(): Promise<void> {
-    const canClose =
-      !hasUnsavedNote ||
-      (await confirm({
-        title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        destructive: true,
-      }));
-    if (canClose) onClose();
+    if (!hasUnsavedNote || (await confirmDiscard())) onClose();
   }
 
   const formProps = { target, onComplete: completeAction };

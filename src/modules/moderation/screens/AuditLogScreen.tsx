@@ -5,7 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PagedList } from '@/components/PagedList';
-import { AppText, Card, DetailScreen, EmptyState, KeyValueRow } from '@/components/ui';
+import { AppText, Card, DetailScreen, EmptyState } from '@/components/ui';
 import { api, type AuditEntry } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { formatKoreaTime } from '@/lib/korea-time';
@@ -53,8 +53,10 @@ const AuditEntryCard = memo(function AuditEntryCard({ entry }: { entry: AuditEnt
         </View>
         {postId && <ChevronRight size={iconSizes.md} color={colors.borderStrong} />}
       </View>
-      {details.map((detail) => (
-        <KeyValueRow key={detail.label} {...detail} />
+      {details.map(({ label, value }) => (
+        <AppText key={label} variant="bodySmall" color="textSecondary">
+          {label}: <AppText variant="bodySmall">{value}</AppText>
+        </AppText>
       ))}
     </Card>
   );
