@@ -1,0 +1,105 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { confirmDialog, pressButton, pressTestId, selectRadio } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { setUpTestServer } from '../support/setUpTestServer';
+
+const server = setUpTestServer();
+
+async function createReview(title) {
+  const author = await server.registerMember();
+  const { data: post } = await author.http.post('/posts', {
+    board: 'review',
+    title,
+    body: '쉬는 시간 없이 하루 종일 상하차만 했어요.',
+    siteName: '예시물류 동탄1센터',
+    industry: 'logistics',
+    rating: 2,
+  });
+  return post;
+}
+
+async function reportAsNewMembers(post, reporterCount) {
+  for (let index = 0; index < reporterCount; index++) {
+    const reporter = await server.registerMember();
+    await reporter.http.post('/reports', { targetType: 'post', targetId: post.id, reason: 'spam' });
+  }
+}
+
+async function openPostActions(post) {
+  await userEvent.press(await screen.findByText(post.title));
+  await pressTestId('post-actions');
+}
+
+async function expectAbsentFromFeed(post) {
+  await screen.findByTestId('post-list');
+  await waitFor(() => expect(screen.queryByText(post.title)).not.toBeOnTheScreen());
+}
+
+test('acceptance check 11: a post reported by 5 users is hidden from the feed', async () => {
+  const post = await createReview('다섯 명이 신고할 글');
+  await reportAsNewMembers(post, 4);
+  const app = await renderApp({ server });
+  await openPostActions(post);
+
+  await pressTestId('content-actions-report');
+  await selectRadio('Spam or advertising');
+  await pressButton('Send report');
+
+  expect(await screen.findByText('This post is hidden.')).toBeVisible();
+  await app.goBack();
+  await expectAbsentFromFeed(post);
+});
+
+test('a block removes the author from the feed until it is lifted', async () => {
+  const post = await createReview('차단할 사람의 글');
+  const app = await renderApp({ server, account: await server.registerMember() });
+  await openPostActions(post);
+  await pressTestId('content-actions-block');
+  await confirmDialog();
+  await expectAbsentFromFeed(post);
+
+  await app.navigate('BlockedUsers');
+  await pressButton('Unblock');
+  await screen.findByText("You haven't blocked anyone");
+  await app.goBack();
+
+  expect(await screen.findByText(post.title)).toBeVisible();
+});
+
+test('a moderator hides a post and restores it from the hidden list', async () => {
+  const post = await createReview('운영자가 숨길 글');
+  const app = await renderApp({ server, account: 'moderator' });
+  await openPostActions(post);
+  await pressTestId('content-actions-hide');
+  await selectRadio('Abuse or harassment');
+  await pressTestId('hide-submit');
+  await screen.findByText('A moderator hid it as abusive.');
+  await app.goBack();
+  await expectAbsentFromFeed(post);
+
+  await app.navigate('ReportQueue');
+  await selectRadio('Hidden');
+  await pressButton('Restore');
+  await confirmDialog();
+  await screen.findByText('Nothing is hidden');
+  await app.goBack();
+
+  expect(await screen.findByText(post.title)).toBeVisible();
+});
+
+test('an essentials item that a moderator adds reaches a member with its image', async () => {
+  await renderApp({ server, account: 'moderator', route: ['ManageEssentials'] });
+  await pressButton('Add item');
+  await pressButton('Choose photo');
+  fireEvent.changeText(screen.getByLabelText('Name'), '방수 안전화');
+  fireEvent.changeText(screen.getByLabelText('Affiliate link'), 'https://example.com/boots');
+
+  await pressButton('Save');
+
+  await screen.findByText('방수 안전화');
+  const member = await server.signIn('member');
+  const [item] = (await member.http.get('/essentials?category=shoes')).data.items;
+  expect(item).toMatchObject({ name: '방수 안전화', affiliateUrl: 'https://example.com/boots' });
+  expect((await server.http.get(item.imageUrl)).headers['content-type']).toBe('image/jpeg');
+});
