@@ -20,7 +20,7 @@ function createBanner({ channel, title, body }: LocalNotification): HTMLElement 
   banner.style.cssText = `display: grid; padding: ${spacing.md}px ${spacing.lg}px; border: 0;
     border-radius: ${radii.sheet}px; box-shadow: ${shadows.dialog.boxShadow}; cursor: pointer;
     background: ${colors.inverseSurface}; color: ${colors.onInverse};
-    font: 14px/20px system-ui; text-align: left`;
+    font: 14px/20px system-ui; text-align: left; white-space: pre-line`;
   for (const [tagName, text] of Object.entries({
     small: channel.name,
     strong: title,

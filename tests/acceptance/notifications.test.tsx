@@ -27,16 +27,14 @@ const getDisplayedTitles = (app) => getDisplayedNotifications(app).map(({ title 
 
 /** Publishes a notice of 50,000 won and waits until the Celery worker has sent its alert. */
 async function publishNotice() {
-  const { http } = await act(() => server.signIn('moderator'));
-  const { data: notice } = await act(() =>
-    http.post('/incentives', {
-      site: 'Icheon fulfillment center',
-      industry: 'logistics',
-      region: ICHEON,
-      amountWon: 50_000,
-      validDate: getKoreaDate(Date.now() + 86_400_000),
-    }),
-  );
+  const { http } = await server.signIn('moderator');
+  const { data: notice } = await http.post('/incentives', {
+    site: 'Icheon fulfillment center',
+    industry: 'logistics',
+    region: ICHEON,
+    amountWon: 50_000,
+    validDate: getKoreaDate(Date.now() + 86_400_000),
+  });
   await waitFor(async () => {
     const { data: history } = await http.get('/incentives/history');
     expect(history.items[0].recipientCount).not.toBeNull();
@@ -213,12 +211,26 @@ test('more comments than fit one page are each shown once, without their text', 
   expect(bodies).toEqual(Array(21).fill('Someone commented on your post.'));
 });
 
+test('a registration that failed at launch is completed by the next fetch', async () => {
+  const app = await renderSubscriberApp({
+    prepare(device) {
+      grantPermission(device);
+      device.intercept = () => Promise.reject(createNetworkError());
+    },
+  });
+  app.intercept = (_request, send) => send();
+
+  await publishNotice();
+
+  await waitFor(() => expect(getDisplayedNotifications(app)).toHaveLength(1));
+});
+
 test('the background task is scheduled until the session is revoked', async () => {
   const app = await renderSubscriberApp();
   expect(app.backgroundScheduler.isScheduled).toBe(true);
   const { recoveryCode, user } = app.member;
 
-  await act(() => server.http.post('/auth/login', { nickname: user.nickname, recoveryCode }));
+  await server.http.post('/auth/login', { nickname: user.nickname, recoveryCode });
   await setAppState('active');
 
   await waitFor(() => expect(app.backgroundScheduler.isScheduled).toBe(false));

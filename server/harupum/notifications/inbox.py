@@ -11,12 +11,7 @@ from harupum.accounts.models import User
 from harupum.core.extensions import db
 from harupum.core.korea_time import get_utc_now
 from harupum.core.pagination import Page, fetch_page
-from harupum.notifications.models import (
-    Notification,
-    NotificationRecipient,
-    NotificationType,
-    PushToken,
-)
+from harupum.notifications.models import Notification, NotificationRecipient, PushToken
 
 InboxRow = Row[*tuple[Any, ...]]
 InboxSelect = Select[*tuple[Any, ...]]

@@ -148,7 +148,8 @@ def test_socket_receives_only_its_own_members_notifications(
     connect_socket, other_member_client, member, other_member
 ):
     socket = connect_socket(other_member)
-    socket.emit("post:join", {"postId": get_member_room(member.id)})
+    for post_id in (get_member_room(member.id), str(member.id)):
+        socket.call("post:join", {"postId": post_id}, SOCKET_TIMEOUT_SECONDS)
 
     send_reply(member, other_member)
     send_reply(other_member, member)

@@ -1,5 +1,6 @@
 import notifee, {
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   type Event,
@@ -24,7 +25,8 @@ function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
 
 /** On Android, notifee parses the title and the body as HTML. */
 function escapeText(text: string): string {
-  return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
+  if (Platform.OS !== 'android') return text;
+  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>');
 }
 
 /** Call once, from the entry file: notifee requires its background handler outside React. */
@@ -74,6 +76,7 @@ export function createNotifeePresenter(): NotificationPresenter {
           channelId,
           smallIcon: ANDROID_SMALL_ICON,
           color: colors.primary,
+          style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
           onlyAlertOnce: true,
           showTimestamp: true,
           // Without a press action, Android does not open the app.

@@ -58,8 +58,8 @@ test.each([
 });
 
 test.each([
-  ['en', 'Icheon · Until Tue, Mar 2'],
-  ['ko', 'Icheon · 3월 2일 (화)까지'],
+  ['en', 'Icheon\nUntil Tue, Mar 2'],
+  ['ko', 'Icheon\n3월 2일 (화)까지'],
 ])('an incentive alert in %s names the site and the valid date', async (language, expectedBody) => {
   const { body } = await getLocalNotification(
     { type: 'incentive', incentive: INCENTIVE },

@@ -3,11 +3,13 @@ import Coins from 'lucide-react-native/icons/coins';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { QueueItemStatus } from '@/components/QueueItemStatus';
 import { Card, Notice, ScreenScrollView, SwitchRow, useToast } from '@/components/ui';
 import type { AlertPrefs } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
+import { spacing } from '@/theme';
 
 import { useAlertPrefsEditor } from '../hooks/useAlertPrefs';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
@@ -44,9 +46,8 @@ export function AlertSettings({ savedPrefs }: AlertSettingsProps): ReactNode {
 
   return (
     <ScreenScrollView>
-      {unsentItem && <QueueItemStatus item={unsentItem} />}
       <PermissionNotice status={permission.status} onRequest={() => setIsPrimerVisible(true)} />
-      <Card>
+      <Card style={styles.incentiveCard}>
         <SwitchRow
           variant="plain"
           icon={Coins}
@@ -77,6 +78,7 @@ export function AlertSettings({ savedPrefs }: AlertSettingsProps): ReactNode {
         value={alertPrefs.drawResults}
         onValueChange={(isOn) => setToggle('drawResults', isOn)}
       />
+      {unsentItem && <QueueItemStatus item={unsentItem} />}
       <Notice
         icon={Clock}
         title={t('notifications.settings.timingTitle')}
@@ -90,3 +92,7 @@ export function AlertSettings({ savedPrefs }: AlertSettingsProps): ReactNode {
     </ScreenScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  incentiveCard: { paddingVertical: spacing.sm },
+});

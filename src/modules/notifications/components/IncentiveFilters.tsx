@@ -85,5 +85,10 @@ export function IncentiveFilters({
 }
 
 const styles = StyleSheet.create({
-  regions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  regions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
 });

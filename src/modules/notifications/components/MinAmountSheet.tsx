@@ -1,17 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { useForm, useWatch } from 'react-hook-form';
 
-import { Button, Chip, FormTextField, Sheet, useConfirm } from '@/components/ui';
+import { Button, ChipGroup, FormTextField, Sheet, useConfirm } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
-import { formatInteger, formatWon } from '@/lib/money';
-import { spacing } from '@/theme';
+import { formatInteger, formatWon, parseWon } from '@/lib/money';
 
 import type { SaveAlertPrefs } from '../hooks/useAlertPrefs';
 import { createMinAmountFormSchema } from '../services/formSchemas';
 
-const SUGGESTED_AMOUNTS_WON = [null, 10_000, 30_000, 50_000];
+const SUGGESTED_AMOUNTS_WON = [10_000, 30_000, 50_000];
 
 interface MinAmountSheetProps {
   minAmountWon: number | null;
@@ -32,6 +30,7 @@ export function MinAmountSheet({ minAmountWon, onSave, onClose }: MinAmountSheet
     defaultValues: { minAmountWon: toFieldText(minAmountWon) },
   });
   const { isDirty, isSubmitting } = formState;
+  const amountText = useWatch({ control, name: 'minAmountWon' });
 
   const submitAmount = handleSubmit(async (changes) => {
     const refusalMessage = await onSave(changes);
@@ -53,7 +52,7 @@ export function MinAmountSheet({ minAmountWon, onSave, onClose }: MinAmountSheet
     if (shouldClose) onClose();
   }
 
-  function selectAmount(amountWon: number | null): void {
+  function selectAmount(amountWon: number): void {
     setValue('minAmountWon', toFieldText(amountWon), { shouldDirty: true, shouldValidate: true });
   }
 
@@ -75,21 +74,14 @@ export function MinAmountSheet({ minAmountWon, onSave, onClose }: MinAmountSheet
         returnKeyType="done"
         onSubmitEditing={submitAmount}
       />
-      <View style={styles.suggestions}>
-        {SUGGESTED_AMOUNTS_WON.map((amountWon) => (
-          <Chip
-            key={String(amountWon)}
-            label={
-              amountWon ? formatWon(amountWon, language) : t('notifications.settings.anyAmount')
-            }
-            onPress={() => selectAmount(amountWon)}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        options={SUGGESTED_AMOUNTS_WON.map((value) => ({
+          value,
+          label: formatWon(value, language),
+        }))}
+        value={parseWon(amountText)}
+        onChange={selectAmount}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

@@ -49,10 +49,10 @@ export function createServerPushGateway(
 
   function deliverPendingMessages(listener: PushListener): Promise<void> {
     return runIfSignedIn(async (pushApi) => {
-      if (unsentToken !== null) {
-        await pushApi.putToken({ token: unsentToken });
-        unsentToken = null;
-      }
+      const token = unsentToken;
+      if (token !== null) await pushApi.putToken({ token });
+      // A sign-in during the request may have set a newer token.
+      if (unsentToken === token) unsentToken = null;
       await deliverMessages(pushApi, listener);
     });
   }

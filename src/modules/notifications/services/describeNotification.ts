@@ -26,7 +26,7 @@ export function describeNotification(
     const amount = formatWon(incentive.amountWon, language);
     return {
       title: t('notifications.messages.incentive.title', { amount }),
-      body: `${incentive.site} · ${describeValidDate(incentive.validDate, translator)}`,
+      body: `${incentive.site}\n${describeValidDate(incentive.validDate, translator)}`,
     };
   }
 
