@@ -2,6 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { Language } from './i18n';
 
@@ -10,6 +11,7 @@ export type Instant = Date | number | string;
 
 // A fixed offset, because a zone name depends on the Intl support of Hermes.
 const KOREA_OFFSET = '+09:00';
+const KOREA_OFFSET_MS = 9 * 60 * 60 * 1000;
 
 const DATE_LOCALES = { ko, en: enUS };
 
@@ -33,13 +35,22 @@ export function toKoreaTime(instant: Instant): TZDate {
   return new TZDate(new Date(instant), KOREA_OFFSET);
 }
 
+/**
+ * Returns the Korean wall-clock time of `instant` as `YYYY-MM-DDTHH:mm`. Formatting avoids `TZDate`,
+ * which consults Intl several times per date and is too slow for a list or a calendar.
+ */
+function getWallClockTime(instant: Instant): string {
+  return new Date(new Date(instant).getTime() + KOREA_OFFSET_MS).toISOString().slice(0, 16);
+}
+
 /** Returns the Korean calendar date of `instant` as `YYYY-MM-DD`. */
 export function getKoreaDate(instant: Instant): string {
-  return format(toKoreaTime(instant), 'yyyy-MM-dd');
+  return getWallClockTime(instant).slice(0, 10);
 }
 
 export function formatKoreaTime(instant: Instant, style: DateStyle, language: Language): string {
-  return format(toKoreaTime(instant), DATE_PATTERNS[style][language], {
-    locale: DATE_LOCALES[language],
-  });
+  const [date, time] = getWallClockTime(instant).split('T');
+  // The time is a literal, because it may not exist in the device's zone on a clock-change day.
+  const pattern = DATE_PATTERNS[style][language].replace('HH:mm', `'${time}'`);
+  return format(parseISO(`${date}T12:00`), pattern, { locale: DATE_LOCALES[language] });
 }
