@@ -16,7 +16,7 @@ async function turnOnAlerts(page, { common, notifications }, language) {
   await clickButton(page, notifications.permission.allow);
 
   await clickButton(page, notifications.settings.minAmount);
-  await clickButton(page, '30,000');
+  await page.getByRole('radio', { name: '30,000' }).click();
   await saveScreenshot(page, `notifications-3-amount-${language}`);
   await clickButton(page, common.save);
   await clickButton(page, notifications.settings.addRegion);

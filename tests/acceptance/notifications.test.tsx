@@ -10,6 +10,7 @@ import {
   setUpAppState,
 } from '@/modules/notifications/__tests__/helpers';
 
+import { pressButton } from '../support/community';
 import { createNetworkError } from '../support/createTestDevice';
 import { selectPickerOption } from '../support/picker';
 import { renderApp } from '../support/renderApp';
@@ -22,7 +23,6 @@ const ICHEON = '41500';
 const server = setUpTestServer();
 const setAppState = setUpAppState();
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const getDisplayedTitles = (app) => getDisplayedNotifications(app).map(({ title }) => title);
 
 /** Publishes a notice of 50,000 won and waits until the Celery worker has sent its alert. */

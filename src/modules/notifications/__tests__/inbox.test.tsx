@@ -126,6 +126,21 @@ describe('system notifications', () => {
     expect(await screen.findByText('Withdrawn')).toBeVisible();
   });
 
+  test('a reply opens its post above another open post', async () => {
+    const app = await renderApp({
+      prepare: grantPermission,
+      route: ['PostDetail', { postId: 'post-2' }],
+    });
+    await receiveMessage(app, createReply());
+    const [notification] = getDisplayedNotifications(app);
+
+    await act(async () => app.services.notificationPresenter.pressNotification(notification));
+
+    expect(app.getCurrentRoute().params).toEqual({ postId: 'post-1' });
+    await app.goBack();
+    expect(app.getCurrentRoute().params).toEqual({ postId: 'post-2' });
+  });
+
   test('a press with unknown data stays on the current screen', async () => {
     const app = await renderApp();
     const data = { notificationId: 'alert-1', route: 'RemovedScreen' };

@@ -2,12 +2,12 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createFakeNotice } from '../../../../dev/fake-api/notifications';
 import { FakeApiError } from '../../../../dev/fake-api/responses';
+import { pressButton } from '../../../../tests/support/community';
 import { selectPickerOption } from '../../../../tests/support/picker';
 import { renderApp } from '../../../../tests/support/renderApp';
 
 const SITE = 'Gangnam night shift';
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const getPublishRequests = (app) =>
   app.requests.filter(({ route }) => route === 'POST /incentives');
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { FakeApiError } from '../../../../dev/fake-api/responses';
+import { pressButton } from '../../../../tests/support/community';
 import { selectPickerOption } from '../../../../tests/support/picker';
 import { renderApp } from '../../../../tests/support/renderApp';
 import { grantPermission, setUpAppState } from './helpers';
@@ -22,7 +23,6 @@ async function renderSettings({ isPermissionGranted = true, ...alertPrefs } = {}
 }
 
 const getSwitch = (name) => screen.getByRole('switch', { name });
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function expectSavedPrefs(app, expectedPrefs) {
   return waitFor(() =>

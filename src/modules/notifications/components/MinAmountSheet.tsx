@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Button, ChipGroup, FormTextField, Sheet, useConfirm } from '@/components/ui';
+import { Button, ChipGroup, FormTextField, Sheet, useConfirmDiscard } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { formatInteger, formatWon, parseWon } from '@/lib/money';
 
@@ -23,7 +23,7 @@ function toFieldText(amountWon: number | null): string {
 
 export function MinAmountSheet({ minAmountWon, onSave, onClose }: MinAmountSheetProps): ReactNode {
   const translator = useTranslation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const { t, language } = translator;
   const { control, formState, handleSubmit, setError, setValue } = useForm({
     resolver: zodResolver(createMinAmountFormSchema(translator)),
@@ -39,17 +39,7 @@ export function MinAmountSheet({ minAmountWon, onSave, onClose }: MinAmountSheet
   });
 
   async function confirmClose(): Promise<void> {
-    const shouldClose =
-      !isDirty ||
-      isSubmitting ||
-      (await confirm({
-        title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        destructive: true,
-      }));
-    if (shouldClose) onClose();
+    if (!isDirty || isSubmitting || (await confirmDiscard())) onClose();
   }
 
   function selectAmount(amountWon: number): void {

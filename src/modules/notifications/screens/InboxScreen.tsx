@@ -1,17 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useState } from 'react';
 
 import { PagedList } from '@/components/PagedList';
-import {
-  Button,
-  DetailScreen,
-  EmptyState,
-  IconButton,
-  SectionHeading,
-  useToast,
-} from '@/components/ui';
+import { DetailScreen, EmptyState, IconButton } from '@/components/ui';
 import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import type { ScreenProps } from '@/lib/navigation';
@@ -19,6 +11,7 @@ import { usePagedQuery } from '@/lib/server-data';
 import { MemberOnly } from '@/modules/auth';
 
 import { NotificationRow } from '../components/NotificationRow';
+import { UnreadSummary } from '../components/UnreadSummary';
 import { useUnreadCount } from '../hooks/useUnreadCount';
 
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
@@ -42,8 +35,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
 }
 
 function NotificationList(): ReactNode {
-  const { t, describeError } = useTranslation();
-  const showToast = useToast();
+  const { t } = useTranslation();
   const [openedAt] = useState(Date.now);
   const unreadCount = useUnreadCount();
   const query = usePagedQuery(
@@ -51,37 +43,14 @@ function NotificationList(): ReactNode {
     {},
     { tag: 'notifications', isCached: true },
   );
-  const [markAllNotificationsRead, { isLoading }] =
-    api.endpoints.markAllNotificationsRead.useMutation();
   const now = Math.max(openedAt, query.savedAt ?? 0);
-
-  async function markAllRead(): Promise<void> {
-    const { error } = await markAllNotificationsRead();
-    if (error) showToast({ message: describeError(error) });
-  }
 
   return (
     <PagedList
       query={query}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <NotificationRow notification={item} now={now} />}
-      header={
-        unreadCount > 0 && (
-          <SectionHeading
-            title={t('notifications.inbox.unreadCount', { count: unreadCount })}
-            trailing={
-              <Button
-                size="small"
-                variant="text"
-                icon={CheckCheck}
-                label={t('notifications.inbox.markAllRead')}
-                loading={isLoading}
-                onPress={markAllRead}
-              />
-            }
-          />
-        )
-      }
+      header={unreadCount > 0 && <UnreadSummary unreadCount={unreadCount} />}
       empty={
         <EmptyState
           icon={Bell}
