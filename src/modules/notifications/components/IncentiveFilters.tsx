@@ -38,7 +38,7 @@ export function IncentiveFilters({
       <ListRow
         variant="plain"
         title={t('notifications.settings.minAmount')}
-        value={
+        subtitle={
           minAmountWon ? formatWon(minAmountWon, language) : t('notifications.settings.anyAmount')
         }
         onPress={() => setOpenSheet('minAmount')}
