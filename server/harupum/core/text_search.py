@@ -8,6 +8,7 @@ defines the SQL functions `normalize_search_text` and `extract_search_grams`.
 from typing import Any, TypeVarTuple
 
 from sqlalchemy import (
+    ARRAY,
     ColumnElement,
     Computed,
     Index,
@@ -82,14 +83,15 @@ def filter_by_keyword(
         select(probe.c[0]).where(_contains_words(probe.c[1], keyword)).limit(row_count).subquery()
     )
     probe_keys = select(func.array_agg(probe_matches.c[0])).having(func.count() == row_count)
-    indexed_keys = (
-        statement.with_only_columns(func.array_agg(primary_key))
+    # A slice takes the place of LIMIT, which would make the planner prefer the ordered scan.
+    all_matches = (
+        statement.with_only_columns(primary_key)
         .where(match_keyword(search_text, keyword))
-        .order_by(None)
         .limit(None)
         .correlate(None)
     )
-    matching_keys = func.coalesce(probe_keys.scalar_subquery(), indexed_keys.scalar_subquery())
+    all_keys = func.array(all_matches.scalar_subquery(), type_=ARRAY(primary_key.type))
+    matching_keys = func.coalesce(probe_keys.scalar_subquery(), all_keys[1:row_count])
     return statement.where(primary_key == any_(matching_keys))
 
 

@@ -3,7 +3,7 @@
 from itertools import accumulate
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, false, select
+from sqlalchemy import ColumnElement, CompoundSelect, Select, false, select, union
 from sqlalchemy.orm import aliased
 
 from harupum.core.text_search import match_keyword
@@ -24,11 +24,13 @@ def select_keyword_site_ids(keyword: str) -> Select[UUID]:
     return select(_NamedSite.canonical_id).where(condition)
 
 
-def select_company_site_ids(company: str) -> Select[UUID]:
+def select_company_site_ids(company: str) -> CompoundSelect[UUID]:
     """Select the sites named after `company`, and those named exactly as its leading words."""
     leading_keys = list(accumulate(split_site_name(company)))
-    return select(_NamedSite.canonical_id).where(
-        _contains_company_key(normalize_site_name(company)) | _NamedSite.name_key.in_(leading_keys)
+    site_ids = select(_NamedSite.canonical_id)
+    return union(
+        site_ids.where(_contains_company_key(normalize_site_name(company))),
+        site_ids.where(_NamedSite.name_key.in_(leading_keys)),
     )
 
 

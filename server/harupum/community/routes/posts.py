@@ -32,7 +32,8 @@ blueprint = ApiBlueprint("posts", __name__)
 
 @blueprint.get("/posts")
 @allow_visitor
-@blueprint.arguments(PostQuerySchema, location="query")
+# An instance, because webargs would instantiate a schema class on every request.
+@blueprint.arguments(PostQuerySchema(), location="query")
 @blueprint.response(200, PostSummaryPageSchema)
 def list_posts(query: dict[str, Any]) -> Response:
     """List visible posts, newest first. `q` searches the title, body and site name."""
