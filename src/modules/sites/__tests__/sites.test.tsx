@@ -3,15 +3,16 @@ import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/
 
 import * as timeAgo from '@/lib/time-ago';
 
+import { createFakePost } from '../../../../dev/fake-api/communityContent';
 import { FakeApiError } from '../../../../dev/fake-api/responses';
 import { createFakeSite } from '../../../../dev/fake-api/sites';
+import { pressButton, selectRadio } from '../../../../tests/support/community';
 import { renderApp } from '../../../../tests/support/renderApp';
 import * as reviewCountFormat from '../services/formatReviewCount';
 
 const SITE_NAME = '예시물류 동탄1센터';
 const OTHER_SITE_NAME = '샘플 한결물류 이천허브';
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const typeKeyword = (text) => fireEvent.changeText(screen.getByRole('searchbox'), text);
 
 async function renderSearch(options) {
@@ -23,7 +24,10 @@ async function renderSearch(options) {
 async function renderSitePage({ site, ...options } = {}) {
   const app = await renderApp({
     route: ['SiteDetail', { siteId: 'site-1' }],
-    prepare: ({ fakeApi }) => Object.assign(fakeApi.data.sites[0], site),
+    prepare({ fakeApi }) {
+      Object.assign(fakeApi.data.sites[0], site);
+      fakeApi.data.community.posts.push(createFakePost({ siteId: 'site-1' }));
+    },
     ...options,
   });
   await screen.findByTestId('site-rating');
@@ -156,7 +160,7 @@ describe('site page', () => {
   test('switches from the reviews to the questions', async () => {
     await renderSitePage();
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Questions' }));
+    await selectRadio('Questions');
 
     expect(await screen.findByText('No questions yet. Ask before you go.')).toBeVisible();
   });
