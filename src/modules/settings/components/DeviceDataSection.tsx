@@ -41,6 +41,7 @@ export function DeviceDataSection(): ReactNode {
           variant="plain"
           title={t('settings.privacy.device.unsent')}
           value={describeValue(unsentCount)}
+          onPress={unsentCount > 0 ? () => navigate('UnsentItems') : undefined}
           testID="privacy-unsent"
         />
         <Divider />

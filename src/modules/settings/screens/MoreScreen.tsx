@@ -5,12 +5,12 @@ import Database from 'lucide-react-native/icons/database';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
-import HardHat from 'lucide-react-native/icons/hard-hat';
 import Inbox from 'lucide-react-native/icons/inbox';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserX from 'lucide-react-native/icons/user-x';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -64,7 +64,7 @@ export function MoreScreen(): ReactNode {
         testID="more-labor-rights"
       />
       <ListRow
-        icon={HardHat}
+        icon={ShoppingBag}
         title={t('essentials.title')}
         onPress={() => requireMember(() => navigate('Essentials'))}
         testID="more-essentials"

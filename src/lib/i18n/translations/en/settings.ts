@@ -3,7 +3,7 @@ export const settings = {
     visitorTitle: "You're browsing as a visitor",
     memberSubtitle: 'Your nickname',
     sections: {
-      tools: 'For your workday',
+      tools: 'Work and life',
       activity: 'My activity',
       settings: 'Settings',
       about: 'About',
@@ -68,7 +68,7 @@ export const settings = {
     erased: {
       title: 'Erased for good',
       account: 'Your nickname, birth year and recovery code',
-      activity: 'Tickets, voucher codes, likes, blocks, inbox and alert settings',
+      activity: 'Tickets, your prize list, likes, blocks, inbox and alert settings',
       fortune: 'Fortune birth data on this phone',
     },
     unclaimedPrize:

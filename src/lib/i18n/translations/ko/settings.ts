@@ -4,7 +4,7 @@ export const settings: typeof english = {
   more: {
     visitorTitle: '가입 없이 둘러보고 있어요',
     memberSubtitle: '내 닉네임',
-    sections: { tools: '일하는 하루에', activity: '내 활동', settings: '설정', about: '안내' },
+    sections: { tools: '일과 생활', activity: '내 활동', settings: '설정', about: '안내' },
     unread: '새 알림 %{count}',
   },
   language: {
@@ -61,9 +61,9 @@ export const settings: typeof english = {
   deletion: {
     title: '회원 탈퇴',
     erased: {
-      title: '탈퇴하면 되살릴 수 없어요',
+      title: '모두 지워지고 되살릴 수 없어요',
       account: '닉네임, 태어난 해, 복구 코드',
-      activity: '행운권, 상품권 코드, 좋아요, 차단 목록, 알림함과 알림 설정',
+      activity: '행운권, 내 경품 목록, 좋아요, 차단 목록, 알림함과 알림 설정',
       fortune: '이 휴대폰의 사주 출생 정보',
     },
     unclaimedPrize: '아직 받지 않은 경품이 있어요. 탈퇴하면 받을 수 없어요.',
