@@ -33,5 +33,11 @@ for (const [language, text] of Object.entries({ ko, en })) {
     await page.getByRole('button', { name: text.convention.title }).click();
     await expect(page.getByText(text.convention.dayBoundary.title)).toBeVisible();
     await saveScreenshot(page, `fortune-7-convention-${language}`);
+
+    await page.keyboard.press('Escape');
+    await page.setViewportSize({ width: 320, height: 740 });
+    await clickRadio(text.tabs.chart);
+    await page.getByTestId('fortune-elements').evaluate((card) => card.scrollIntoView(false));
+    await saveScreenshot(page, `fortune-8-narrow-${language}`);
   });
 }

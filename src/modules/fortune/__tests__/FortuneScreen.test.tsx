@@ -161,7 +161,7 @@ describe('the chart', () => {
     await openTab('Chart');
 
     expect(screen.getByTestId('fortune-elements')).toHaveTextContent(
-      /Wood 1Fire 0Earth 3Metal 0Water 4Plenty of Water/,
+      /Wood1Fire0Earth3Metal0Water4Plenty of Water/,
     );
   });
 
@@ -242,4 +242,10 @@ describe('an unreadable profile', () => {
     expect(await screen.findByText('Your chart needs your birth data')).toBeOnTheScreen();
     expect(await AsyncStorage.getItem('fortune-profile')).toBeNull();
   });
+});
+
+test('a stored date that does not exist is reported as unreadable', async () => {
+  await openFortune({ prepare: () => storeFortuneProfile({ birthDate: '1983-02-30' }) });
+
+  expect(await screen.findByText("Couldn't read your birth data")).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import { hues, radii, spacing } from '@/theme';
 import type { ChartCharacter } from '../services/sexagenaryCycle';
 import { ELEMENT_HUES } from './elementHues';
 
-/** Four columns must fit a 320 pt screen; the explanation sheet repeats their text at full scale. */
+/** The largest font scale at which the chart's fixed columns fit a 320 pt screen. */
 export const MAX_GRID_FONT_SCALE = 1.2;
 
 interface CharacterTileProps {
@@ -26,7 +26,7 @@ export function CharacterTile({ character, compact }: CharacterTileProps): React
       <AppText variant={compact ? 'title' : 'display'} {...textProps}>
         {character.hanja}
       </AppText>
-      <AppText variant="label" {...textProps}>
+      <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit {...textProps}>
         {character.pronunciation[language]}
       </AppText>
       <AppText variant="caption" {...textProps}>

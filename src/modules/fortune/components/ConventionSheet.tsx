@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText, Sheet } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 
-const RULES = ['dayBoundary', 'solarTerms', 'clocks', 'luckAge'] as const;
+const RULES = ['dayBoundary', 'solarTerms', 'clocks', 'unknownTime'] as const;
 
 interface ConventionSheetProps {
   visible: boolean;

@@ -5,6 +5,7 @@ import { formatKoreaTime } from '@/lib/korea-time';
 
 import { getDailyFortune } from '../services/readings';
 import { formatPillarName, type Pillar } from '../services/sexagenaryCycle';
+import { ELEMENT_HUES } from './elementHues';
 import { ReadingCard } from './ReadingCard';
 
 const TOPICS = ['work', 'people', 'money', 'safetyTip'] as const;
@@ -17,6 +18,7 @@ interface DailyFortuneCardProps {
 export function DailyFortuneCard({ dayPillar, today }: DailyFortuneCardProps): ReactNode {
   const { t, language } = useTranslation();
   const fortune = getDailyFortune(dayPillar, today, language);
+  const { tenGod, element } = fortune.characters.stem;
 
   return (
     <ReadingCard
@@ -25,6 +27,10 @@ export function DailyFortuneCard({ dayPillar, today }: DailyFortuneCardProps): R
         pillar: formatPillarName(fortune.characters, language),
       })}
       title={fortune.headline}
+      badge={{
+        label: t('fortune.today.relation', { tenGod: t(`fortune.tenGods.${tenGod}.name`) }),
+        hue: ELEMENT_HUES[element],
+      }}
       sections={TOPICS.map((topic) => ({
         label: t(`fortune.today.${topic}`),
         text: fortune[topic],

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Badge, Card } from '@/components/ui';
+import { AppText, Card } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { hues, radii, spacing } from '@/theme';
 
 import type { BirthChart } from '../services/computeBirthChart';
 import { FIVE_ELEMENTS } from '../services/sexagenaryCycle';
+import { MAX_GRID_FONT_SCALE } from './CharacterTile';
 import { ELEMENT_HUES } from './elementHues';
 
 interface ElementsCardProps {
@@ -27,13 +28,19 @@ export function ElementsCard({ counts }: ElementsCardProps): ReactNode {
           />
         ))}
       </View>
-      <View accessible style={styles.legend}>
+      <View style={styles.legend}>
         {FIVE_ELEMENTS.map((element) => (
-          <Badge
-            key={element}
-            hue={ELEMENT_HUES[element]}
-            label={`${t(`fortune.elements.names.${element}`)} ${counts[element]}`}
-          />
+          <View key={element} accessible style={styles.legendItem}>
+            <View style={[styles.dot, { backgroundColor: hues[ELEMENT_HUES[element]].dot }]} />
+            <AppText
+              variant="bodySmall"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            >
+              {t(`fortune.elements.names.${element}`)}
+            </AppText>
+            <AppText variant="heading">{counts[element]}</AppText>
+          </View>
         ))}
       </View>
       <AppText variant="bodySmall" color="textSecondary">
@@ -54,5 +61,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     overflow: 'hidden',
   },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  legend: { flexDirection: 'row' },
+  legendItem: { flex: 1, alignItems: 'center' },
+  dot: {
+    width: spacing.sm,
+    height: spacing.sm,
+    marginBottom: spacing.xs,
+    borderRadius: radii.pill,
+  },
 });

@@ -26,7 +26,8 @@ export function EraseButton({ action, onConfirm }: EraseButtonProps): ReactNode 
   return (
     <Button
       label={t(`fortune.data.${action}`)}
-      variant={action === 'delete' ? 'secondary' : 'dangerText'}
+      variant="dangerText"
+      size="small"
       onPress={requestConfirmation}
     />
   );

@@ -1,17 +1,24 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, Divider } from '@/components/ui';
-import { spacing } from '@/theme';
+import { AppText, Badge, Card, Divider } from '@/components/ui';
+import { spacing, type Hue } from '@/theme';
 
 interface ReadingCardProps {
   caption: string;
   title: string;
+  badge: { label: string; hue: Hue };
   sections: { label: string; text: string }[];
   testID: string;
 }
 
-export function ReadingCard({ caption, title, sections, testID }: ReadingCardProps): ReactNode {
+export function ReadingCard({
+  caption,
+  title,
+  badge,
+  sections,
+  testID,
+}: ReadingCardProps): ReactNode {
   return (
     <Card style={styles.card} testID={testID}>
       <View>
@@ -20,6 +27,7 @@ export function ReadingCard({ caption, title, sections, testID }: ReadingCardPro
         </AppText>
         <AppText variant="title">{title}</AppText>
       </View>
+      <Badge {...badge} />
       <Divider />
       {sections.map(({ label, text }) => (
         <View key={label} accessible>

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { findBirthDateError } from '../services/birthDate';
 import type { BirthInput } from '../services/computeBirthChart';
 import { eraseFortuneData, storedConsent, storedProfile } from '../services/fortuneStorage';
 
@@ -21,6 +22,7 @@ interface FortuneData {
 async function readState(): Promise<FortuneState> {
   try {
     const [consent, profile] = await Promise.all([storedConsent.read(), storedProfile.read()]);
+    if (profile && findBirthDateError(profile)) return { status: 'unreadable' };
     return { status: 'ready', consentAt: consent?.consentAt ?? null, profile };
   } catch {
     return { status: 'unreadable' };

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, DetailScreen, ErrorState, LoadingState, useToast } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
@@ -85,8 +86,10 @@ export function FortuneScreen(): ReactNode {
   }
   return (
     <ChartView profile={state.profile} today={today} initialTab={initialTab} onEdit={startEditing}>
-      <EraseButton action="delete" onConfirm={() => deleteProfile().catch(showWriteError)} />
-      {withdrawButton}
+      <View style={styles.eraseButtons}>
+        <EraseButton action="delete" onConfirm={() => deleteProfile().catch(showWriteError)} />
+        {withdrawButton}
+      </View>
       <AppText variant="caption" color="textSecondary" align="center">
         {t('fortune.data.consentedAt', {
           time: formatKoreaTime(state.consentAt, 'dateTime', language),
@@ -95,3 +98,7 @@ export function FortuneScreen(): ReactNode {
     </ChartView>
   );
 }
+
+const styles = StyleSheet.create({
+  eraseButtons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

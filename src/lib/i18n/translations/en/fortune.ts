@@ -144,11 +144,12 @@ export const fortune = {
     current: 'Now: %{period}',
     age: 'Age %{age}',
     now: 'Now',
-    forward: 'Each period lasts ten years. Yours run forward through the cycle.',
-    backward: 'Each period lasts ten years. Yours run backward through the cycle.',
+    forward: 'Each lasts ten years, in international age. Yours run forward through the cycle.',
+    backward: 'Each lasts ten years, in international age. Yours run backward through the cycle.',
   },
   today: {
     caption: '%{date} · %{pillar} day',
+    relation: 'Today’s ten god: %{tenGod}',
     work: 'Work',
     people: 'People',
     money: 'Money',
@@ -156,6 +157,7 @@ export const fortune = {
   },
   reading: {
     caption: '%{pillar} day pillar',
+    element: 'Your element: %{element}',
     personality: 'Personality',
     strengths: 'Strengths',
     wealth: 'Wealth',
@@ -176,8 +178,8 @@ export const fortune = {
       title: 'It assumes a birth in Korea',
       text: 'Enter the time that the clock showed. Past daylight saving and the 1954–1961 standard time are corrected for you. Lunar dates follow the Korean calendar.',
     },
-    luckAge: {
-      title: 'Ages are international ages',
+    unknownTime: {
+      title: 'No birth time means six characters',
       text: 'Without a birth time, the chart is calculated for noon and has no hour pillar.',
     },
   },

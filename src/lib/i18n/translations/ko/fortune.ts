@@ -152,13 +152,15 @@ export const fortune: typeof english = {
   },
   today: {
     caption: '%{date} · %{pillar}일',
+    relation: '나에게는 %{tenGod}의 날',
     work: '일',
     people: '사람',
     money: '돈',
-    safetyTip: '운과 상관없이, 안전',
+    safetyTip: '오늘도 안전',
   },
   reading: {
     caption: '%{pillar} 일주',
+    element: '%{element}의 기운을 타고났어요',
     personality: '성격',
     strengths: '강점',
     wealth: '재물',
@@ -179,9 +181,9 @@ export const fortune: typeof english = {
       title: '한국에서 태어난 것으로 계산해요',
       text: '그때 시계에 나온 시간을 그대로 적으면 돼요. 서머타임과 1954~1961년의 표준시는 알아서 맞춰요. 음력은 한국 음력을 따라요.',
     },
-    luckAge: {
-      title: '대운은 만 나이예요',
-      text: '태어난 시간을 모르면 낮 12시로 계산하고 시주는 빼요.',
+    unknownTime: {
+      title: '시간을 모르면 여섯 글자만 봐요',
+      text: '낮 12시로 계산하고 시주는 빼요.',
     },
   },
   data: {
