@@ -12,6 +12,7 @@ from harupum.core.extensions import db
 logger = logging.getLogger(__name__)
 
 _HOOKS_KEY = "after_commit_hooks"
+_IS_COMMITTED_KEY = "is_committed"
 
 
 def run_after_commit(hook: Callable[[], object]) -> None:
@@ -32,17 +33,21 @@ def end_request_transaction(response: Response) -> Response:
 
 
 @event.listens_for(db.session, "after_commit")
-def _run_hooks(session: Session) -> None:
-    if session.in_nested_transaction():
+def _record_commit(session: Session) -> None:
+    if not session.in_nested_transaction():
+        session.info[_IS_COMMITTED_KEY] = True
+
+
+# Unlike "after_commit", this event fires once the connection is back in the pool.
+@event.listens_for(db.session, "after_transaction_end")
+def _run_or_discard_hooks(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is not None:
         return
-    for hook in session.info.pop(_HOOKS_KEY, ()):
+    hooks = session.info.pop(_HOOKS_KEY, ())
+    if not session.info.pop(_IS_COMMITTED_KEY, False):
+        return
+    for hook in hooks:
         try:
             hook()
         except Exception:
             logger.exception("An after-commit hook failed.")
-
-
-@event.listens_for(db.session, "after_transaction_end")
-def _discard_hooks(session: Session, transaction: SessionTransaction) -> None:
-    if transaction.parent is None:
-        session.info.pop(_HOOKS_KEY, None)

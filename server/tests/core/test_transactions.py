@@ -20,6 +20,16 @@ def test_hook_runs_once_after_the_outermost_commit(app):
     hook.assert_called_once()
 
 
+def test_hook_runs_after_the_connection_is_released(member):
+    connection_counts = []
+    member.birth_year = 1980
+    run_after_commit(lambda: connection_counts.append(db.engine.pool.checkedout()))
+
+    db.session.commit()
+
+    assert connection_counts == [0]
+
+
 def test_rollback_discards_hooks(member):
     hook = Mock()
     member.birth_year = 1980
