@@ -37,7 +37,13 @@ def create_app(
     app = Flask("harupum", static_folder=None)
     app.json = Utf8JsonProvider(app)
     app.extensions.update(settings=settings, gateways=gateways)
-    app.config.update(MAX_CONTENT_LENGTH=MAX_BODY_BYTES, JWT_SECRET_KEY=settings.jwt_secret_key)
+    app.config.update(
+        MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
+        JWT_SECRET_KEY=settings.jwt_secret_key,
+        # Tokens are read only from the Authorization header, so they need no CSRF claim.
+        JWT_TOKEN_LOCATION=["headers"],
+        JWT_COOKIE_CSRF_PROTECT=False,
+    )
 
     jwt.init_app(app)
     _init_database(app, settings)
@@ -69,7 +75,8 @@ def _init_database(app: Flask, settings: Settings) -> None:
             "hide_parameters": True,
             "pool_size": settings.database_pool_size,
             "max_overflow": 0,
-            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+            # JIT compilation costs a request more than it saves.
+            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
         },
     )
     db.init_app(app)
