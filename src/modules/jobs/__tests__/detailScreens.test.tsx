@@ -105,7 +105,9 @@ describe('job sources', () => {
 test('the data credits name both origins of the region data and their licenses', async () => {
   await renderApp({ account: 'visitor', route: ['DataCredits'] });
 
-  expect(screen.getByRole('button', { name: /Statistics Korea SGIS.*KOGL type 1/ })).toBeVisible();
-  expect(screen.getByRole('button', { name: /vuski\/admdongkor.*CC BY 4\.0/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: /Statistics Korea SGIS/ })).toHaveTextContent(
+    /KOGL type 1/,
+  );
+  expect(screen.getByRole('button', { name: /vuski\/admdongkor/ })).toHaveTextContent(/CC BY 4\.0/);
   expect(screen.getByText(/We reduced the boundaries to center points/)).toBeVisible();
 });
