@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { parseBackup, serializeBackup } from '../services/backup';
@@ -45,4 +46,26 @@ it('names the cause for a truncated file and changes nothing', async () => {
 
   expect(await screen.findByText(/The backup is cut off/)).toBeOnTheScreen();
   expect(await countWorkEntries()).toBe(2);
+});
+
+it('keeps the work log when erasing is cancelled', async () => {
+  await openBackup();
+
+  await pressText('Erase the whole work log');
+  await pressText('Cancel');
+
+  expect(await countWorkEntries()).toBe(2);
+});
+
+it('restores a backup after an unreadable month is erased', async () => {
+  await AsyncStorage.setItem('work-log:2027-04', '{');
+  const app = await openBackup();
+
+  await pressText('Erase the whole work log');
+  await pressText('Erase everything');
+  await screen.findByText('Work log erased');
+  await pickBackupFile(app, backupText);
+  await pressText('Add 3 entries');
+
+  expect(await screen.findByText('3 entries restored')).toBeOnTheScreen();
 });

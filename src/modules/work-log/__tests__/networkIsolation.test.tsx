@@ -50,7 +50,7 @@ it('makes no network request from any work log screen', async () => {
   await app.goBack();
   await pressText('Share');
   await pressText('Share as text');
-  await pressText('Share as spreadsheet (CSV)');
+  await pressText('Share as CSV');
   await app.goBack();
   await pressText('Backup');
   await pressText('Share backup file');

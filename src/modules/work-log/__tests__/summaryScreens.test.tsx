@@ -114,7 +114,7 @@ describe('the statement', () => {
   it("shares the month's CSV file", async () => {
     const { services } = await openTool('Share');
 
-    await pressText('Share as spreadsheet (CSV)');
+    await pressText('Share as CSV');
 
     const [{ fileName, content }] = services.files.sharedFiles;
     expect(fileName).toBe('work-2027-01.csv');

@@ -65,7 +65,7 @@ export function MonthCalendar({
         {weeks.map((week, weekIndex) => (
           <View key={weekIndex} style={styles.week}>
             {week.map((date, weekdayIndex) => (
-              <View key={weekdayIndex} style={styles.column}>
+              <View key={date ?? weekdayIndex} style={styles.column}>
                 {date !== null && (
                   <CalendarDay
                     date={date}

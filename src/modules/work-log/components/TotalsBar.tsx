@@ -71,6 +71,8 @@ const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
   netPay: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,

@@ -15,6 +15,7 @@ import {
 import { useTranslation } from '@/lib/i18n';
 import { getKoreaDate } from '@/lib/korea-time';
 
+import { EraseWorkLogButton } from '../components/EraseWorkLogButton';
 import { RestorePreviewSheet } from '../components/RestorePreviewSheet';
 import { UnreadableMonthsNotice } from '../components/UnreadableMonthsNotice';
 import { useRestore } from '../hooks/useRestore';
@@ -30,6 +31,7 @@ export function WorkLogBackupScreen(): ReactNode {
       <Notice tone="warning" message={t('workLog.notices.reinstall')} />
       <ExportCard />
       <RestoreCard />
+      <EraseWorkLogButton />
     </DetailScreen>
   );
 }

@@ -151,9 +151,9 @@ export const workLog = {
     title: 'Monthly statement',
     heading: 'Work statement, %{month}',
     allSites: 'All sites',
-    memoNote: 'The text leaves out your memos. The spreadsheet file includes them.',
+    memoNote: 'The text leaves out your memos. The CSV file, for Excel, includes them.',
     shareText: 'Share as text',
-    shareCsv: 'Share as spreadsheet (CSV)',
+    shareCsv: 'Share as CSV',
     emptyMessage: 'Log a day of work to make a statement.',
     columns: {
       date: 'Date',
@@ -197,5 +197,12 @@ export const workLog = {
       newerVersion: 'A newer version of Harupum made this backup. Update the app first.',
       invalidEntry: 'Entry %{entryNumber} in the backup is damaged (%{field}). Choose another one.',
     },
+  },
+  erase: {
+    action: 'Erase the whole work log',
+    title: 'Erase every entry on this phone?',
+    message: 'This cannot be undone. Only a backup file can bring them back.',
+    confirm: 'Erase everything',
+    done: 'Work log erased',
   },
 };

@@ -201,4 +201,11 @@ export const workLog: typeof english = {
         '백업의 %{entryNumber}번째 기록이 손상됐어요(%{field}). 다른 백업을 골라 주세요.',
     },
   },
+  erase: {
+    action: '근무 기록 모두 지우기',
+    title: '이 휴대폰의 근무 기록을 모두 지울까요?',
+    message: '되돌릴 수 없어요. 백업 파일이 있어야만 다시 불러올 수 있어요.',
+    confirm: '모두 지우기',
+    done: '근무 기록을 모두 지웠어요',
+  },
 };

@@ -9,7 +9,6 @@ import { spacing } from '@/theme';
 
 import { useValidDraft, type EntryFormControl } from '../../hooks/useEntryForm';
 import { describeEntryWork } from '../../services/formatting';
-import { SpreadRow } from '../SpreadRow';
 
 interface FormFooterProps {
   control: EntryFormControl;
@@ -27,14 +26,14 @@ export function FormFooter({ control, onSave, onDelete }: FormFooterProps): Reac
     <>
       {errors.root?.message && <Notice tone="error" message={errors.root.message} />}
       {draft && (
-        <SpreadRow>
-          <AppText variant="bodySmall" color="textSecondary" maxFontSizeMultiplier={1.3}>
-            {describeEntryWork(draft, t)}
+        <View accessible style={styles.summary}>
+          <AppText variant="bodySmall" color="textSecondary" numberOfLines={1} style={styles.work}>
+            {describeEntryWork({ ...draft, shift: null }, t)}
           </AppText>
-          <AppText variant="bodyStrong" weight="bold" maxFontSizeMultiplier={1.3}>
+          <AppText variant="bodyStrong" weight="bold">
             {formatWon(draft.payWon, language)}
           </AppText>
-        </SpreadRow>
+        </View>
       )}
       {!draft && isSubmitted && (
         <AppText variant="bodySmall" color="error">
@@ -58,6 +57,8 @@ export function FormFooter({ control, onSave, onDelete }: FormFooterProps): Reac
 }
 
 const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  work: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   saveButton: { flexGrow: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip, Field, FormTextField } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
@@ -7,6 +7,9 @@ import { formatInteger, parseWon } from '@/lib/money';
 import { spacing } from '@/theme';
 
 import type { EntryForm } from '../../hooks/useEntryForm';
+
+/** At a font scale of 1. With larger text the key wraps below, so that no digit is hidden. */
+const MIN_INPUT_WIDTH = 140;
 
 interface WonFieldProps {
   form: EntryForm;
@@ -17,6 +20,7 @@ interface WonFieldProps {
 /** An amount on the numeric keypad, with a key for the unit that the keypad lacks (만 or ,000). */
 export function WonField({ form, name, onAmountChange }: WonFieldProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const label = t(`workLog.form.${name}`);
   const shortcut = t('workLog.form.wonShortcut');
 
@@ -35,7 +39,7 @@ export function WonField({ form, name, onAmountChange }: WonFieldProps): ReactNo
   return (
     <Field label={label}>
       <View style={styles.row}>
-        <View style={styles.input}>
+        <View style={[styles.input, { flexBasis: MIN_INPUT_WIDTH * fontScale }]}>
           <FormTextField
             control={form.control}
             name={name}
@@ -60,7 +64,7 @@ export function WonField({ form, name, onAmountChange }: WonFieldProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  input: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  input: { flexGrow: 1, flexShrink: 1 },
   shortcut: { paddingTop: 2 },
 });
