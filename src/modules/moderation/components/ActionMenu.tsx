@@ -6,13 +6,13 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactNode, useState } from 'react';
 
 import { ListRow, Notice, SectionHeading, useConfirm } from '@/components/ui';
+import { useRestoreContentMutation } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useAppDispatch } from '@/lib/redux';
 import { useIsSuspended, useMember } from '@/lib/session';
 import { submitWrite } from '@/lib/write-queue';
 
 import { getConfirmOptions } from '../services/confirmations';
-import { useRestoreContentMutation } from '../services/decisionApi';
 import type { ActionFormProps, ActionStep, ContentTarget } from '../types';
 
 interface ActionMenuProps extends ActionFormProps {

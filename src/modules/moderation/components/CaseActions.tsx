@@ -2,11 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui';
-import { type ModerationCase, useDismissReportsMutation } from '@/lib/api';
+import {
+  type ModerationCase,
+  useDismissReportsMutation,
+  useKeepContentHiddenMutation,
+  useRestoreContentMutation,
+} from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { spacing } from '@/theme';
 
-import { useKeepContentHiddenMutation, useRestoreContentMutation } from '../services/decisionApi';
 import type { ActionStep, ContentTarget } from '../types';
 import { ConfirmedActionButton } from './ConfirmedActionButton';
 

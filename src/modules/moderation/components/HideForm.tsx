@@ -4,10 +4,10 @@ import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button, FormTextField, Notice } from '@/components/ui';
+import { useHideContentMutation } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { countCodePoints } from '@/lib/text';
 
-import { useHideContentMutation } from '../services/decisionApi';
 import type { ActionFormProps } from '../types';
 import { FormRadioList } from './FormRadioList';
 

@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Briefcase from 'lucide-react-native/icons/briefcase';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Flag from 'lucide-react-native/icons/flag';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -7,11 +8,12 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 
-import { Badge, DetailScreen, ListRow, Notice, SectionHeading } from '@/components/ui';
+import { DetailScreen, ListRow, Notice, SectionHeading } from '@/components/ui';
 import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import type { ScreenProps } from '@/lib/navigation';
 import { useServerQuery } from '@/lib/server-data';
+import { colors, iconSizes } from '@/theme';
 
 const SERVICE_LINKS = [
   { route: 'ManageDraws', icon: Ticket, name: 'draws' },
@@ -44,15 +46,8 @@ export function OperatorHomeScreen({ navigation }: ScreenProps<'OperatorHome'>):
       <ListRow
         icon={Flag}
         title={t('moderation.queue.title')}
-        subtitle={t('moderation.operator.queueHint')}
-        trailing={
-          openCaseCount > 0 && (
-            <Badge
-              tone="error"
-              label={t('moderation.operator.openCases', { count: openCaseCount })}
-            />
-          )
-        }
+        subtitle={summary.data && t('moderation.operator.openCases', { count: openCaseCount })}
+        trailing={openCaseCount > 0 && <CircleAlert size={iconSizes.md} color={colors.error} />}
         onPress={() => navigation.navigate('ReportQueue')}
       />
       <ListRow

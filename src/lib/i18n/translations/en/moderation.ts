@@ -91,7 +91,6 @@ export const moderation = {
   },
   operator: {
     title: 'Operator',
-    queueHint: 'Hide, restore, dismiss',
     openCases: '%{count} waiting',
     suspensionsHint: 'See and lift suspensions',
     service: 'Service',

@@ -93,7 +93,6 @@ export const moderation: typeof english = {
   },
   operator: {
     title: '운영자 메뉴',
-    queueHint: '숨기기, 복구, 기각',
     openCases: '%{count}건 대기',
     suspensionsHint: '정지 확인과 해제',
     service: '서비스',
