@@ -48,6 +48,7 @@ export function createSamplePosts(): Post[] {
     createFakePost({
       title: '야간 상하차 다녀왔어요',
       body: '물량은 많지만 쉬는 시간은 꼭 지켜 줘요. 일당은 다음 날 오전에 들어왔어요.',
+      siteId: 'site-1',
       siteName: '예시물류 동탄1센터',
       industry: 'logistics',
       rating: 4,

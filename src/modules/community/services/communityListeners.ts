@@ -8,7 +8,6 @@ import { createDraftStorage } from './draftStorage';
 import {
   insertCommentRow,
   insertPostRow,
-  refetchPost,
   removeCommentRow,
   removePostRows,
   toPostSummary,
@@ -40,7 +39,6 @@ function applySentWrite(write: Write, response: unknown): AppThunk {
       }
       case 'createComment':
         dispatch(insertCommentRow(response as WriteResponse<'createComment'>));
-        void dispatch(refetchPost(write.comment.postId));
         break;
       case 'deleteComment':
         dispatch(removeCommentRow(write.commentId));
