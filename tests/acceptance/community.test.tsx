@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import {
@@ -51,6 +51,11 @@ async function waitForOwnTitles(member, expectedTitles) {
   });
 }
 
+/** FlashList positions its recycled cells by `index`, so tree order is not display order. */
+function getRowIndex(element) {
+  return element.props.index ?? getRowIndex(element.parent);
+}
+
 async function getTicketCount(member) {
   return (await member.http.get('/tickets/week')).data.ticketCount;
 }
@@ -74,10 +79,9 @@ test('acceptance check 3: a review appears first in Reviews and earns 2 tickets'
   expect(await screen.findByText('Posted. You earned 2 lucky tickets.')).toBeVisible();
   expect(await screen.findByTestId('post-article')).toHaveTextContent(/My review.*Logistics4\.0/);
   await app.goBack();
-  const cards = await screen.findAllByTestId('post-card');
-  expect(cards[0]).toHaveTextContent(/My review/);
-  expect(cards[1]).toHaveTextContent(/An older review/);
-  await waitFor(async () => expect(await getTicketCount(member)).toBe(2));
+  expect(getRowIndex(await screen.findByText('An older review'))).toBe(1);
+  expect(getRowIndex(screen.getByText('My review'))).toBe(0);
+  expect(await getTicketCount(member)).toBe(2);
 });
 
 test('acceptance check 4: a body with a phone number is refused', async () => {
@@ -104,9 +108,7 @@ test('a comment whose response is dropped is retried and stored once', async () 
 
   await screen.findByText('Comment posted. You earned 1 lucky ticket.');
   expect(attemptCount).toBe(2);
-  await waitFor(async () => {
-    expect((await server.http.get(`/posts/${post.id}/comments`)).data.items).toHaveLength(1);
-  });
+  expect((await server.http.get(`/posts/${post.id}/comments`)).data.items).toHaveLength(1);
   expect(screen.getAllByText('Only once')).toHaveLength(1);
 });
 
@@ -207,7 +209,7 @@ test("another member's comment appears on an open post without a refresh", async
   const { app, member } = await renderAsNewMember();
   const post = await openNewPost(app, member);
 
-  await act(() => commenter.http.post('/comments', { postId: post.id, body: 'Sent live' }));
+  await commenter.http.post('/comments', { postId: post.id, body: 'Sent live' });
 
   expect(await screen.findByText('Sent live')).toBeVisible();
   expect(await screen.findByText('1 comment')).toBeVisible();

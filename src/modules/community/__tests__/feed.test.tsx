@@ -1,5 +1,7 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
+import { createFakePost } from '../../../../dev/fake-api/communityContent';
 import { pressButton, selectRadio } from '../../../../tests/support/community';
 import {
   finishSignUp,
@@ -33,6 +35,25 @@ test('a board chip lists only that board', async () => {
 
   expect(await screen.findByText('A question')).toBeVisible();
   expect(screen.queryByText('A review')).toBeNull();
+});
+
+test('reaching the end of the feed requests the next page', async () => {
+  const app = await renderCommunity({ posts: Array(21).fill({}) });
+  await screen.findAllByTestId('post-card');
+
+  await fireEventAsync(screen.getByTestId('post-list'), 'endReached');
+
+  await waitFor(() => expect(getRequests(app, 'GET /posts').at(-1).params.cursor).toBe('20'));
+});
+
+test('pull-to-refresh shows a new post', async () => {
+  const app = await renderCommunity({ posts: [{ title: 'Before' }] });
+  await screen.findByText('Before');
+  app.fakeApi.data.community.posts.unshift(createFakePost({ title: 'After' }));
+
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('After')).toBeVisible();
 });
 
 test('an empty board shows the empty state', async () => {

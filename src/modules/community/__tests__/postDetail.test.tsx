@@ -9,6 +9,11 @@ import {
   submitPost,
 } from '../../../../tests/support/community';
 import {
+  finishSignUp,
+  reachNicknameStep,
+  submitNickname,
+} from '../../../../tests/support/onboarding';
+import {
   createComment,
   getNickname,
   getRequests,
@@ -70,6 +75,19 @@ describe('comments', () => {
     await app.goBack();
 
     expect(await screen.findByText('Discard what you typed?')).toBeVisible();
+  });
+
+  test("a visitor's comment is sent after signing up", async () => {
+    await renderPostDetail({}, { account: 'visitor' });
+
+    await sendComment('My first comment');
+    await reachNicknameStep();
+    await submitNickname('Newcomer');
+    await finishSignUp();
+
+    expect(await screen.findByTestId('comment-row')).toHaveTextContent(
+      /Newcomer.*My first comment/,
+    );
   });
 
   test('the author deletes a comment', async () => {
@@ -216,6 +234,19 @@ describe('photo viewer', () => {
 
     expect(getViewerSource().headers).toEqual(expectedHeaders);
   });
+});
+
+test('an opened post and its comments are readable after an offline restart', async () => {
+  const app = await renderPostDetail({}, { comments: [{ body: 'Cached comment' }] });
+  await screen.findByText('Cached comment');
+  await app.setOnline(false);
+
+  await app.restart();
+  await app.navigate('PostDetail', { postId: POST_ID });
+
+  expect(await screen.findByText('The original body.')).toBeVisible();
+  expect(await screen.findByText('Cached comment')).toBeVisible();
+  expect(screen.getByTestId('offline-banner')).toBeVisible();
 });
 
 test('the site of a post opens its page', async () => {

@@ -17,6 +17,7 @@ import { useRequireMember } from '@/modules/auth';
 import { sizes, spacing } from '@/theme';
 
 const MAX_COMMENT_LENGTH = 1000;
+const MAX_VISIBLE_LINES = 4;
 
 interface CommentFormProps {
   postId: string;
@@ -71,6 +72,7 @@ export function CommentForm({ postId, failedItem, onQueued }: CommentFormProps):
           hideLabel
           placeholder={t('community.comments.placeholder')}
           multiline
+          numberOfLines={isDirty || failedItem ? MAX_VISIBLE_LINES : 1}
           autoFocus={failedItem !== undefined}
           editable={!isSubmitting}
           style={styles.input}

@@ -96,6 +96,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   change: { gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
 });

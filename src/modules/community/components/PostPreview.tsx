@@ -19,7 +19,7 @@ export function PostPreview({ post, excerpt, thumbnail }: PostPreviewProps): Rea
     <View style={styles.preview}>
       {post.siteName ? (
         <View style={styles.siteRow}>
-          <AppText variant="label" color="primary" numberOfLines={1} style={styles.siteName}>
+          <AppText variant="label" color="primary" numberOfLines={2} style={styles.siteName}>
             {post.siteName}
           </AppText>
           {post.rating ? <StarRating rating={post.rating} size={iconSizes.xs} /> : null}
