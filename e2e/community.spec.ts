@@ -8,11 +8,11 @@ async function fillPost(page, title, body = 'Heavy work, but the breaks were kep
   await page.getByTestId('composer-body').fill(body);
 }
 
-async function addPhoto(page) {
+async function addPhotos(page, photoCount) {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByTestId('composer-add-photos').click();
-  await (await fileChooser).setFiles(PHOTO_PATH);
-  await expect(page.getByTestId('composer-add-photos')).toHaveText('1/5');
+  await (await fileChooser).setFiles(Array(photoCount).fill(PHOTO_PATH));
+  await expect(page.getByTestId('composer-add-photos')).toHaveText(`${photoCount}/5`);
 }
 
 async function expectLoadedImage(container) {
@@ -37,7 +37,7 @@ test('a review with a photo is read by a second member and by a visitor', async 
   await authorPage.getByRole('radio', { name: 'Logistics' }).click();
   await authorPage.getByRole('radio', { name: '4 stars' }).click();
   await fillPost(authorPage, title);
-  await addPhoto(authorPage);
+  await addPhotos(authorPage, 1);
   await authorPage.getByLabel("Day's pay").fill('137,000');
   await authorPage.getByTestId('composer-submit').click();
   await expect(authorPage.getByTestId('post-article')).toContainText('137,000 won');
@@ -50,6 +50,24 @@ test('a review with a photo is read by a second member and by a visitor', async 
     await page.getByRole('button', { name: 'Photo 1 of 1' }).click();
     await expectLoadedImage(page.getByTestId('photo-viewer'));
   }
+});
+
+test('a swipe in the photo viewer moves to the next photo', async ({ openApp, server }) => {
+  const page = await openApp({ account: await server.registerMember() });
+  await page.getByRole('button', { name: 'Write a post' }).click();
+  await page.getByLabel('Board').selectOption({ label: 'Free' });
+  await fillPost(page, 'Two photos');
+  await addPhotos(page, 2);
+  await page.getByTestId('composer-submit').click();
+  await page.getByRole('button', { name: 'Photo 1 of 2' }).click();
+  await expectLoadedImage(page.getByTestId('photo-viewer'));
+
+  await page.mouse.move(300, 370);
+  await page.mouse.down();
+  await page.mouse.move(100, 370, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(page.getByText('2 / 2')).toBeVisible();
 });
 
 test('a post written offline appears once after reconnection', async ({ openApp, server }) => {

@@ -22,14 +22,16 @@ export function useConfirmDiscard(): () => Promise<boolean> {
 
 /**
  * Asks for confirmation before the screen is removed while `hasUnsavedInput` is true.
+ * While `isSubmitting` is true the screen cannot be removed, so that it can show a refusal.
  * Returns `allowLeave`, which disables the guard; call it before navigating after a save.
  */
-export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+export function useDiscardGuard(hasUnsavedInput: boolean, isSubmitting = false): () => void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isLeaveAllowedRef = useRef(false);
 
-  usePreventRemove(hasUnsavedInput, async ({ data }) => {
+  usePreventRemove(hasUnsavedInput || isSubmitting, async ({ data }) => {
+    if (isSubmitting && !isLeaveAllowedRef.current) return;
     if (isLeaveAllowedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
   confirmDialog,
@@ -23,6 +23,14 @@ async function renderComposer(params = { board: 'free' }) {
 
 async function findDraftKey() {
   return (await AsyncStorage.getAllKeys()).find((key) => key.startsWith('postDraft:'));
+}
+
+/** Delays every request until the returned function is called. */
+function holdRequests(app) {
+  let resolveDelay;
+  const delay = new Promise((resolve) => (resolveDelay = resolve));
+  app.intercept = (_request, send) => delay.then(send);
+  return async () => resolveDelay();
 }
 
 /** Queues a post with a photo offline, which the server then refuses. */
@@ -108,6 +116,34 @@ describe('form', () => {
     await pressButton('Remove photo 1');
 
     expect(app.services.photos.storedNames.size).toBe(0);
+  });
+
+  test('going back while the post is being sent keeps the form open for a refusal', async () => {
+    const app = await renderComposer();
+    refuseRoute(app, 'POST /posts', 422, 'validation_failed');
+    const releaseRequests = holdRequests(app);
+    await fillPost();
+    await submitPost();
+
+    await app.goBack();
+    await act(releaseRequests);
+
+    expect(await screen.findByText('Check what you entered.')).toBeVisible();
+    expect(app.getCurrentRoute().name).toBe('Composer');
+  });
+
+  test('a sent post replaces the form even below another screen', async () => {
+    const app = await renderComposer();
+    const releaseRequests = holdRequests(app);
+    await fillPost();
+    await submitPost();
+
+    await app.navigate('LaborRights');
+    await act(releaseRequests);
+    await screen.findByText(/^Posted/);
+    await app.goBack();
+
+    expect(app.getCurrentRoute().name).toBe('PostDetail');
   });
 
   test('a suspension on saving turns the form read-only and keeps the text', async () => {

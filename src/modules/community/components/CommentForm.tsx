@@ -6,7 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { SuspensionNotice } from '@/components/SuspensionNotice';
-import { FormTextField, IconButton, useDiscardGuard } from '@/components/ui';
+import {
+  Button,
+  FormTextField,
+  IconButton,
+  useConfirmDiscard,
+  useDiscardGuard,
+} from '@/components/ui';
 import { type Translate, useTranslation } from '@/lib/i18n';
 import { formatInteger } from '@/lib/money';
 import { useAppDispatch } from '@/lib/redux';
@@ -25,6 +31,8 @@ interface CommentFormProps {
   failedItem?: QueueItem<'createComment'>;
   /** Called once the comment is in the queue, before the server has answered. */
   onQueued?: () => void;
+  /** Adds a Cancel button. */
+  onCancel?: () => void;
 }
 
 function createCommentSchema(t: Translate): z.ZodObject<{ body: z.ZodString }> {
@@ -39,17 +47,23 @@ function createCommentSchema(t: Translate): z.ZodObject<{ body: z.ZodString }> {
   });
 }
 
-export function CommentForm({ postId, failedItem, onQueued }: CommentFormProps): ReactNode {
+export function CommentForm({
+  postId,
+  failedItem,
+  onQueued,
+  onCancel,
+}: CommentFormProps): ReactNode {
   const { t, describeError } = useTranslation();
   const dispatch = useAppDispatch();
   const requireMember = useRequireMember();
+  const confirmDiscard = useConfirmDiscard();
   const isSuspended = useIsSuspended();
   const { control, formState, handleSubmit, reset, setError } = useForm({
     defaultValues: { body: failedItem?.write.comment.body ?? '' },
     resolver: zodResolver(createCommentSchema(t)),
   });
   const { isDirty, isSubmitting } = formState;
-  useDiscardGuard(isDirty);
+  useDiscardGuard(isDirty, isSubmitting);
 
   const sendComment = handleSubmit(async ({ body }) => {
     const comment = { postId, body: normalizeText(body) };
@@ -59,6 +73,10 @@ export function CommentForm({ postId, failedItem, onQueued }: CommentFormProps):
     if (result.status === 'refused') setError('body', { message: describeError(result.error) });
     else reset();
   });
+
+  async function cancelEditing(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onCancel?.();
+  }
 
   if (isSuspended) return <SuspensionNotice />;
 
@@ -78,6 +96,15 @@ export function CommentForm({ postId, failedItem, onQueued }: CommentFormProps):
           style={styles.input}
           testID="comment-input"
         />
+        {onCancel && (
+          <Button
+            variant="text"
+            size="small"
+            label={t('common.cancel')}
+            onPress={cancelEditing}
+            style={styles.cancel}
+          />
+        )}
       </View>
       <IconButton
         icon={SendHorizontal}
@@ -94,5 +121,6 @@ export function CommentForm({ postId, failedItem, onQueued }: CommentFormProps):
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   field: { flex: 1 },
+  cancel: { alignSelf: 'flex-start' },
   input: { minHeight: sizes.touchTarget, maxHeight: 120 },
 });

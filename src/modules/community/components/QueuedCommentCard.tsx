@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { QueueItemStatus } from '@/components/QueueItemStatus';
-import { AppText, Button, Card, Notice } from '@/components/ui';
+import { AppText, Card, Notice } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import type { QueueItem } from '@/lib/write-queue';
 
@@ -9,7 +9,7 @@ import { CommentForm } from './CommentForm';
 
 /** A comment that is not on the server yet. A failed one is edited in place. */
 export function QueuedCommentCard({ item }: { item: QueueItem<'createComment'> }): ReactNode {
-  const { t, describeError } = useTranslation();
+  const { describeError } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
   const { postId, body } = item.write.comment;
   const stopEditing = (): void => setIsEditing(false);
@@ -19,8 +19,12 @@ export function QueuedCommentCard({ item }: { item: QueueItem<'createComment'> }
       {isEditing && item.failure ? (
         <>
           <Notice tone="error" message={describeError(item.failure)} />
-          <CommentForm postId={postId} failedItem={item} onQueued={stopEditing} />
-          <Button variant="text" size="small" label={t('common.cancel')} onPress={stopEditing} />
+          <CommentForm
+            postId={postId}
+            failedItem={item}
+            onQueued={stopEditing}
+            onCancel={stopEditing}
+          />
         </>
       ) : (
         <>

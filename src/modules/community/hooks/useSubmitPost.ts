@@ -7,6 +7,7 @@ import { useAppDispatch } from '@/lib/redux';
 import { submitWrite, type WriteOf } from '@/lib/write-queue';
 
 import { boardSelected } from '../services/communitySlice';
+import type { PostForm } from './usePostForm';
 
 interface SubmitPostOptions {
   /** Asks for confirmation before the screen is left without submitting. */
@@ -19,36 +20,30 @@ interface SubmitPostOptions {
 type SubmitPost = (write: WriteOf<'createPost' | 'updatePost'>) => Promise<ApiError | null>;
 
 /** Returns a function that submits a post and leaves the form, or resolves to the refusal. */
-export function useSubmitPost({
-  hasUnsavedInput,
-  failedItemId,
-  onQueued,
-}: SubmitPostOptions): SubmitPost {
-  const { t, describeError } = useTranslation();
+export function useSubmitPost(
+  form: PostForm,
+  { hasUnsavedInput, failedItemId, onQueued }: SubmitPostOptions,
+): SubmitPost {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const allowLeave = useDiscardGuard(hasUnsavedInput);
+  const allowLeave = useDiscardGuard(hasUnsavedInput, form.formState.isSubmitting);
 
   return async (write) => {
     const result = await dispatch(submitWrite(write, failedItemId, onQueued));
-    const isFormOpen = navigation.isFocused();
-
-    if (result.status === 'refused') {
-      if (!isFormOpen) showToast({ message: describeError(result.error) });
-      return result.error;
-    }
+    if (result.status === 'refused') return result.error;
 
     if (write.kind === 'createPost') dispatch(boardSelected(write.post.board));
     if (result.status === 'pending') showToast({ message: t('community.composer.queued') });
-    if (isFormOpen) {
-      allowLeave();
-      if (write.kind === 'createPost' && result.status === 'sent') {
-        navigation.dispatch(StackActions.replace('PostDetail', { postId: result.response.id }));
-      } else {
-        navigation.goBack();
-      }
-    }
+
+    const leaveAction =
+      write.kind === 'createPost' && result.status === 'sent'
+        ? StackActions.replace('PostDetail', { postId: result.response.id })
+        : StackActions.pop();
+    allowLeave();
+    // `target` applies the action to this screen even if a notification has opened another above it.
+    navigation.dispatch((state) => ({ ...leaveAction, target: state.key }));
     return null;
   };
 }

@@ -27,7 +27,7 @@ export function DraftEditor({ draft, blankValues, privateSiteName }: DraftEditor
     draft.isUnreadable ? null : draft.storage,
     blankValues,
   );
-  const submitPost = useSubmitPost({ hasUnsavedInput, onQueued: suspendAutosave });
+  const submitPost = useSubmitPost(form, { hasUnsavedInput, onQueued: suspendAutosave });
 
   async function submitDraft(values: PostFormValues): Promise<ApiError | null> {
     const refusal = await submitPost(toCreatePostWrite(values));

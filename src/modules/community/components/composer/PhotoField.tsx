@@ -16,7 +16,7 @@ import type { PostForm } from '../../hooks/usePostForm';
 import { deleteUnqueuedPhotos } from '../../services/deleteUnqueuedPhotos';
 import { MAX_PHOTO_COUNT } from '../../services/postForm';
 
-const TILE_SIZE = 88;
+const TILE_SIZE = 74;
 const MARK_DIRTY = { shouldDirty: true };
 
 interface PhotoFieldProps {

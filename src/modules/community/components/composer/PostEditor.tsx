@@ -24,7 +24,7 @@ export function PostEditor(props: PostEditorProps): ReactNode {
   const dispatch = useAppDispatch();
   const form = usePostForm(initialValues);
   const { getValues } = form;
-  const submitPost = useSubmitPost({
+  const submitPost = useSubmitPost(form, {
     hasUnsavedInput: form.formState.isDirty,
     failedItemId: failedItem?.id,
   });
