@@ -6,11 +6,10 @@ import {
   enterText,
   fillPost,
   fillReview,
-  pressButton,
-  selectRadio,
   sendComment,
   submitPost,
 } from '../support/community';
+import { pressButton, selectRadio } from '../support/interactions';
 import { createNetworkError } from '../support/createTestDevice';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/setUpTestServer';

@@ -1,12 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function selectRadio(name) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
+import { confirmDialog, pressButton, selectRadio } from './interactions';
 
 export async function enterText(testID, text) {
   const input = await screen.findByTestId(testID);
@@ -32,10 +26,6 @@ export async function submitPost() {
 export async function sendComment(body) {
   await enterText('comment-input', body);
   await pressButton('Send comment');
-}
-
-export async function confirmDialog() {
-  await userEvent.press(await screen.findByTestId('confirm-dialog-confirm'));
 }
 
 export async function deleteOpenPost() {

@@ -1,13 +1,15 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
 import { Chip } from './Chip';
 import type { Option } from './option';
 
-interface ChipLayoutProps {
+interface ChipGroupProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
   /** The group's accessibility label. */
   label?: string;
   /** One horizontally scrolling line that extends over the screen gutter, instead of wrapping. */
@@ -15,26 +17,21 @@ interface ChipLayoutProps {
   testID?: string;
 }
 
-interface ChipGroupProps<Value> extends ChipLayoutProps {
-  options: readonly Option<Value>[];
-  value: Value | null | undefined;
-  onChange: (value: Value) => void;
-}
-
-interface MultiChipGroupProps<Value> extends ChipLayoutProps {
-  options: readonly Option<Value>[];
-  values: readonly Value[];
-  onChange: (values: Value[]) => void;
-}
-
 export function ChipGroup<Value>({
   options,
   value,
   onChange,
-  ...layoutProps
+  label,
+  scrollable = false,
+  testID,
 }: ChipGroupProps<Value>): ReactNode {
-  return (
-    <ChipLayout role="radiogroup" {...layoutProps}>
+  const chips = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={scrollable ? styles.scrollingRow : styles.wrappingRow}
+      testID={testID}
+    >
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -44,42 +41,9 @@ export function ChipGroup<Value>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </ChipLayout>
+    </View>
   );
-}
-
-export function MultiChipGroup<Value>({
-  options,
-  values,
-  onChange,
-  ...layoutProps
-}: MultiChipGroupProps<Value>): ReactNode {
-  function toggleValue(toggledValue: Value) {
-    onChange(
-      values.includes(toggledValue)
-        ? values.filter((value) => value !== toggledValue)
-        : [...values, toggledValue],
-    );
-  }
-
-  return (
-    <ChipLayout role="group" {...layoutProps}>
-      {options.map(({ value, label }) => (
-        <Chip
-          key={String(value)}
-          role="checkbox"
-          label={label}
-          icon={values.includes(value) ? Check : undefined}
-          selected={values.includes(value)}
-          onPress={() => toggleValue(value)}
-        />
-      ))}
-    </ChipLayout>
-  );
-}
-
-function ChipLayout({ label, scrollable, ...viewProps }: ChipLayoutProps & ViewProps): ReactNode {
-  if (!scrollable) return <View aria-label={label} style={styles.wrappingRow} {...viewProps} />;
+  if (!scrollable) return chips;
 
   return (
     <ScrollView
@@ -88,7 +52,7 @@ function ChipLayout({ label, scrollable, ...viewProps }: ChipLayoutProps & ViewP
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
     >
-      <View aria-label={label} style={styles.scrollingRow} {...viewProps} />
+      {chips}
     </ScrollView>
   );
 }

@@ -1,14 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import {
-  confirmDialog,
-  enterText,
-  fillPost,
-  fillReview,
-  pressButton,
-  submitPost,
-} from '../../../../tests/support/community';
+import { enterText, fillPost, fillReview, submitPost } from '../../../../tests/support/community';
+import { confirmDialog, pressButton } from '../../../../tests/support/interactions';
 import { selectPickerOption } from '../../../../tests/support/picker';
 import { getNickname, getRequests, refuseRoute, renderCommunity } from './renderCommunity';
 

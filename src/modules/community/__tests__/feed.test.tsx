@@ -2,7 +2,7 @@ import { fireEventAsync, screen, userEvent, waitFor, within } from '@testing-lib
 import { RefreshControl } from 'react-native';
 
 import { createFakePost } from '../../../../dev/fake-api/communityContent';
-import { pressButton, selectRadio } from '../../../../tests/support/community';
+import { pressButton, selectRadio } from '../../../../tests/support/interactions';
 import {
   finishSignUp,
   reachNicknameStep,

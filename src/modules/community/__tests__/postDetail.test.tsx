@@ -1,13 +1,12 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import {
-  confirmDialog,
   deleteOpenPost,
   enterText,
-  pressButton,
   sendComment,
   submitPost,
 } from '../../../../tests/support/community';
+import { confirmDialog, pressButton } from '../../../../tests/support/interactions';
 import {
   finishSignUp,
   reachNicknameStep,

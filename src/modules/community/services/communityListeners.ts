@@ -8,6 +8,7 @@ import { createDraftStorage } from './draftStorage';
 import {
   insertCommentRow,
   insertPostRow,
+  refetchPost,
   removeCommentRow,
   removePostRows,
   toPostSummary,
@@ -39,6 +40,7 @@ function applySentWrite(write: Write, response: unknown): AppThunk {
       }
       case 'createComment':
         dispatch(insertCommentRow(response as WriteResponse<'createComment'>));
+        void dispatch(refetchPost(write.comment.postId));
         break;
       case 'deleteComment':
         dispatch(removeCommentRow(write.commentId));
