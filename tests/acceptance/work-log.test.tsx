@@ -6,11 +6,11 @@ import {
   deleteRow,
   expectTotals,
   openWorkLog,
-  pressTestId,
   pressText,
   TODAY,
 } from '@/modules/work-log/__tests__/workLogActions';
 
+import { pressTestId } from '../support/interactions';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = setUpTestServer();

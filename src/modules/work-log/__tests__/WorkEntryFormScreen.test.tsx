@@ -1,15 +1,15 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
+import { pressTestId } from '../../../../tests/support/interactions';
 import { readAllMonths } from '../services/monthStorage';
 import { buildEntry } from './buildEntry';
+import { failNextWrite } from './failNextWrite';
 import {
   expectTotals,
   fillFields,
   openWorkLog,
   pickDateTime,
   pressLabel,
-  pressTestId,
   pressText,
   saveForm,
   TODAY,
@@ -165,7 +165,7 @@ describe('adding an entry', () => {
   it('keeps the values after a failed write, and saves them on retry', async () => {
     await openAddForm();
     await fillFields(VALID_FIELDS);
-    AsyncStorage.multiSet.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    failNextWrite('2027-01');
 
     await pressText('Save');
     await screen.findByText(/Couldn't save on this phone/);

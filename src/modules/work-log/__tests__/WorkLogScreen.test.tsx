@@ -1,15 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, within } from '@testing-library/react-native';
 
+import { confirmDialog, pressTestId } from '../../../../tests/support/interactions';
 import { getMonthOfDate } from '../services/months';
 import { buildEntry } from './buildEntry';
+import { failNextWrite } from './failNextWrite';
 import {
   addEntry,
   deleteRow,
   expectTotals,
   openWorkLog,
   pressLabel,
-  pressTestId,
+  pressText,
   TODAY,
 } from './workLogActions';
 
@@ -90,12 +92,25 @@ describe('the month', () => {
 
   it('keeps an entry and reports the error when deleting fails', async () => {
     await openWorkLog({ entries: [buildEntry({ date: TODAY })] });
-    AsyncStorage.multiSet.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    failNextWrite(getMonthOfDate(TODAY));
 
     await deleteRow(TODAY);
 
     expect(await screen.findByText(/Couldn't save on this phone/)).toBeOnTheScreen();
     expect(screen.getByTestId(`work-log-entry-${TODAY}`)).toBeOnTheScreen();
+  });
+
+  it('holds a deleted entry in a dialog until a failed undo is retried', async () => {
+    await openWorkLog({ entries: [buildEntry({ date: TODAY })] });
+    await deleteRow(TODAY);
+    await screen.findByText('Entry deleted');
+    failNextWrite(getMonthOfDate(TODAY));
+
+    await pressText('Undo');
+    await screen.findByText('Could not undo');
+    await confirmDialog();
+
+    expect(await screen.findByTestId(`work-log-entry-${TODAY}`)).toBeOnTheScreen();
   });
 
   it('shows an error and no add button for an unreadable month', async () => {

@@ -8,7 +8,8 @@ import {
   createEmptyFormValues,
   createFormValues,
 } from '../services/entryFormValues';
-import { buildEntry, entryArbitrary } from './buildEntry';
+import { buildEntry } from './buildEntry';
+import { entryArbitrary } from './entryArbitrary';
 
 const schema = createEntryFormSchema(createTranslator('en'));
 

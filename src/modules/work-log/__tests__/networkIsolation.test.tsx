@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { pressTestId } from '../../../../tests/support/interactions';
 import { serializeBackup } from '../services/backup';
 import { buildEntry } from './buildEntry';
 import {
@@ -8,7 +9,6 @@ import {
   fillFields,
   openWorkLog,
   pickBackupFile,
-  pressTestId,
   pressText,
   saveForm,
   TODAY,

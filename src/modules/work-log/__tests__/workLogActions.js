@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { getKoreaDate } from '@/lib/korea-time';
 
+import { pressTestId } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 import { addMonths, getMonthOfDate } from '../services/months';
 import { storeEntries } from './storeEntries';
@@ -16,44 +17,35 @@ export async function openWorkLog({
 } = {}) {
   await storeEntries(entries);
   const app = await renderApp(options);
-  await pressElement(await screen.findByTestId('tab-work-log'));
+  await pressTestId('tab-work-log');
   let shownMonth = getMonthOfDate(TODAY);
   while (shownMonth !== month) {
     const step = shownMonth < month ? 1 : -1;
-    await pressElement(screen.getByLabelText(step > 0 ? 'Next month' : 'Previous month'));
+    await pressLabel(step > 0 ? 'Next month' : 'Previous month');
     shownMonth = addMonths(shownMonth, step);
   }
   return app;
 }
 
-export function pressElement(element) {
-  return act(async () => fireEvent.press(element));
-}
-
 export async function pressText(text) {
-  await pressElement(await screen.findByText(text));
+  await userEvent.press(await screen.findByText(text));
 }
 
 export async function pressLabel(label) {
-  await pressElement(await screen.findByLabelText(label));
-}
-
-export async function pressTestId(testId) {
-  await pressElement(await screen.findByTestId(testId));
+  await userEvent.press(await screen.findByLabelText(label));
 }
 
 /** Types each value of `textByLabel` into the field with that label. */
 export async function fillFields(textByLabel) {
   for (const [label, text] of Object.entries(textByLabel)) {
-    const field = await screen.findByLabelText(label);
-    await act(async () => fireEvent.changeText(field, text));
+    await fireEventAsync.changeText(await screen.findByLabelText(label), text);
   }
 }
 
 /** `fieldName` is date, startTime or endTime. */
 export async function pickDateTime(fieldName, value) {
   await pressTestId(`work-log-form-${fieldName}`);
-  fireEvent.changeText(await screen.findByTestId('date-time-input'), value);
+  await fireEventAsync.changeText(await screen.findByTestId('date-time-input'), value);
   await pressTestId('date-time-confirm');
   await waitFor(() => expect(screen.queryByTestId('date-time-confirm')).toBeNull());
 }
@@ -74,7 +66,7 @@ export async function addEntry({ date, site = '예시물류', hours = '8', pay =
 export async function deleteRow(date) {
   const row = await screen.findByTestId(`work-log-entry-${date}`);
   const event = { nativeEvent: { actionName: 'delete' } };
-  await act(async () => fireEvent(row, 'accessibilityAction', event));
+  await fireEventAsync(row, 'accessibilityAction', event);
 }
 
 export async function pickBackupFile(app, text) {

@@ -13,6 +13,7 @@ import {
 } from '../services/monthStorage';
 import {
   deleteEntry,
+  eraseUnreadableMonths,
   eraseWorkLog,
   loadMonths,
   restoreEntries,
@@ -20,7 +21,9 @@ import {
   setPaidStatus,
   workLogReducers,
 } from '../services/workLogSlice';
-import { buildEntry, entryArbitrary } from './buildEntry';
+import { buildEntry } from './buildEntry';
+import { entryArbitrary } from './entryArbitrary';
+import { failNextWrite } from './failNextWrite';
 import { storeEntries } from './storeEntries';
 
 let store;
@@ -66,10 +69,42 @@ describe('saving', () => {
   });
 
   it('leaves the store unchanged when the write fails', async () => {
-    AsyncStorage.multiSet.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    failNextWrite('2027-04');
 
-    await expect(store.dispatch(saveEntry(buildEntry()))).rejects.toThrow('SQLITE_FULL');
+    await expect(store.dispatch(saveEntry(buildEntry()))).rejects.toThrow('Failed to write');
     expect(store.getState().workLog.months).toEqual({});
+  });
+
+  it.each([
+    ['destination', '2027-05'],
+    ['source', '2027-04'],
+  ])('leaves an entry in place when a move fails at its %s', async (_role, month) => {
+    const entry = buildEntry({ date: '2027-04-30' });
+    await storeEntries([entry]);
+    failNextWrite(month);
+
+    const move = store.dispatch(saveEntry({ ...entry, date: '2027-05-01' }, entry.date));
+
+    await expect(move).rejects.toThrow('Failed to write');
+    expect(await readAllEntries()).toEqual([entry]);
+  });
+
+  it('applies concurrent changes of different kinds in call order', async () => {
+    const [moved, deleted, paid, restored] = Array.from({ length: 4 }, () => buildEntry());
+    await storeEntries([moved, deleted, paid]);
+
+    await Promise.all([
+      store.dispatch(saveEntry({ ...moved, date: '2027-05-01' }, moved.date)),
+      store.dispatch(deleteEntry(deleted)),
+      store.dispatch(restoreEntries([moved, restored])),
+      store.dispatch(setPaidStatus([paid], true)),
+    ]);
+
+    expect(await readAllEntries()).toEqual([
+      { ...paid, isPaid: true },
+      restored,
+      { ...moved, date: '2027-05-01' },
+    ]);
   });
 
   it('refuses an entry that could not be read back', async () => {
@@ -124,6 +159,7 @@ describe.each([
   it.each([
     ['a save', saveEntry(buildEntry())],
     ['a delete', deleteEntry(buildEntry())],
+    ['a paid status', setPaidStatus([marchEntry, buildEntry()], true)],
     ['a move', saveEntry({ ...marchEntry, date: '2027-04-01' }, marchEntry.date)],
     ['a restore', restoreEntries([buildEntry({ date: '2027-05-01' })])],
   ])('refuses %s and changes nothing', async (_operation, change) => {
@@ -182,6 +218,14 @@ describe('restoring', () => {
     expect(await readAllEntries()).toEqual([entry]);
   });
 
+  it('adds nothing when one month cannot be written', async () => {
+    const entries = [buildEntry({ date: '2027-03-01' }), buildEntry({ date: '2027-04-01' })];
+    failNextWrite('2027-04');
+
+    await expect(store.dispatch(restoreEntries(entries))).rejects.toThrow('Failed to write');
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
   it('adds nothing when one month would exceed its limit', async () => {
     const aprilEntries = Array.from({ length: MAX_ENTRIES_PER_MONTH + 1 }, () => buildEntry());
     const entries = [buildEntry({ date: '2027-03-01' }), ...aprilEntries];
@@ -200,5 +244,18 @@ describe('eraseWorkLog', () => {
 
     expect(await AsyncStorage.getAllKeys()).toEqual(['language']);
     expect(store.getState().workLog.months).toEqual({ '2027-04': [] });
+  });
+});
+
+describe('eraseUnreadableMonths', () => {
+  it('keeps a month whose read failure was temporary', async () => {
+    const entry = buildEntry();
+    await storeEntries([entry]);
+    AsyncStorage.getItem.mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+    await store.dispatch(loadMonths(['2027-04']));
+
+    await store.dispatch(eraseUnreadableMonths(['2027-04']));
+
+    expect(store.getState().workLog.months).toEqual({ '2027-04': [entry] });
   });
 });

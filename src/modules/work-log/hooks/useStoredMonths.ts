@@ -6,7 +6,7 @@ import { mergeMonths } from '../services/monthStorage';
 import { loadStoredMonths } from '../services/workLogSlice';
 import type { MonthsState } from './useMonths';
 
-interface StoredMonthsState extends MonthsState {
+export interface StoredMonthsState extends MonthsState {
   /** The storage keys could not be listed. */
   hasFailed: boolean;
 }

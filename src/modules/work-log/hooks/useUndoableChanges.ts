@@ -1,7 +1,7 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useMemo } from 'react';
 
-import { useToast } from '@/components/ui';
+import { useConfirm, useToast } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { formatWon } from '@/lib/money';
 import { useAppDispatch, type AppThunk } from '@/lib/redux';
@@ -22,29 +22,38 @@ interface UndoableChanges {
 export function useUndoableChanges(): UndoableChanges {
   const translator = useTranslation();
   const dispatch = useAppDispatch();
+  const confirm = useConfirm();
   const showToast = useToast();
 
   return useMemo(() => {
     const { t, language } = translator;
 
-    async function tryChange(change: Change): Promise<boolean> {
+    // A dialog does not time out like a toast, and `undo` holds the only copy of a deleted entry.
+    async function applyUndo(undo: Change): Promise<void> {
       try {
-        await dispatch(change);
-        return true;
+        await dispatch(undo);
       } catch (error) {
-        const action = { label: t('common.retry'), onPress: () => tryChange(change) };
-        showToast({ message: describeWorkLogError(error, translator), action });
-        return false;
+        const shouldRetry = await confirm({
+          title: t('workLog.errors.undoFailed'),
+          message: describeWorkLogError(error, translator),
+          confirmLabel: t('common.retry'),
+        });
+        if (shouldRetry) {
+          await applyUndo(undo);
+        }
       }
     }
 
     async function applyWithUndo(change: Change, undo: Change, message: string): Promise<boolean> {
-      const hasSucceeded = await tryChange(change);
-      if (hasSucceeded) {
-        void notificationAsync(NotificationFeedbackType.Success);
-        showToast({ message, action: { label: t('common.undo'), onPress: () => tryChange(undo) } });
+      try {
+        await dispatch(change);
+      } catch (error) {
+        showToast({ message: describeWorkLogError(error, translator) });
+        return false;
       }
-      return hasSucceeded;
+      void notificationAsync(NotificationFeedbackType.Success);
+      showToast({ message, action: { label: t('common.undo'), onPress: () => applyUndo(undo) } });
+      return true;
     }
 
     return {
@@ -57,5 +66,5 @@ export function useUndoableChanges(): UndoableChanges {
           t('workLog.unpaid.markedPaid', { amount: formatWon(sumGrossPay(entries), language) }),
         ),
     };
-  }, [dispatch, showToast, translator]);
+  }, [confirm, dispatch, showToast, translator]);
 }

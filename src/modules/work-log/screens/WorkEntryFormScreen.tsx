@@ -49,7 +49,7 @@ export function WorkEntryFormScreen({
     storedEntry ? createFormValues(storedEntry) : createEmptyFormValues(params.date),
   );
   const { control, formState } = form;
-  const allowLeave = useDiscardGuard(formState.isDirty);
+  const allowLeave = useDiscardGuard(formState.isDirty, formState.isSubmitting);
 
   function closeForm(): void {
     if (navigation.isFocused()) {

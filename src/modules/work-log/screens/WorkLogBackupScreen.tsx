@@ -20,26 +20,26 @@ import { RestorePreviewSheet } from '../components/RestorePreviewSheet';
 import { UnreadableMonthsNotice } from '../components/UnreadableMonthsNotice';
 import { useRestore } from '../hooks/useRestore';
 import { useShare } from '../hooks/useShare';
-import { useStoredMonths } from '../hooks/useStoredMonths';
+import { useStoredMonths, type StoredMonthsState } from '../hooks/useStoredMonths';
 import { serializeBackup } from '../services/backup';
 
 export function WorkLogBackupScreen(): ReactNode {
   const { t } = useTranslation();
+  const months = useStoredMonths();
 
   return (
     <DetailScreen scrollable title={t('workLog.backup.title')}>
       <Notice tone="warning" message={t('workLog.notices.reinstall')} />
-      <ExportCard />
+      <ExportCard months={months} />
       <RestoreCard />
-      <EraseWorkLogButton />
+      {!months.isLoading && !months.hasFailed && <EraseWorkLogButton months={months} />}
     </DetailScreen>
   );
 }
 
-function ExportCard(): ReactNode {
+function ExportCard({ months }: { months: StoredMonthsState }): ReactNode {
   const { t } = useTranslation();
   const { shareFile } = useShare();
-  const months = useStoredMonths();
 
   function shareBackup(): Promise<void> {
     const exportedAt = new Date();

@@ -65,12 +65,29 @@ export async function writeMonths(entriesByMonth: EntriesByMonth): Promise<void>
     return [KEY_PREFIX + month, monthFormat.serialize(entries)];
   });
   if (pairs.length > 0) {
-    await AsyncStorage.multiSet(pairs);
+    await writeOrRollBack(pairs);
   }
 }
 
-export async function removeAllMonths(): Promise<void> {
-  const months = await listStoredMonths();
+/**
+ * On iOS, multiSet continues after a key fails, so a failed move would still remove the entry from
+ * its source month. It also serves the failed value from its cache until the key is written again.
+ */
+async function writeOrRollBack(pairs: [string, string][]): Promise<void> {
+  const previousPairs = await AsyncStorage.multiGet(pairs.map(([key]) => key));
+  try {
+    await AsyncStorage.multiSet(pairs);
+  } catch (error) {
+    await Promise.allSettled(
+      previousPairs.map(([key, text]) =>
+        text === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, text),
+      ),
+    );
+    throw error;
+  }
+}
+
+export async function removeMonths(months: readonly string[]): Promise<void> {
   if (months.length > 0) {
     await AsyncStorage.multiRemove(months.map((month) => KEY_PREFIX + month));
   }

@@ -8,8 +8,9 @@ import { planDelete, planPaidStatus, planRestore, planSave } from './monthChange
 import { getMonthOfDate } from './months';
 import {
   listStoredMonths,
+  mergeMonths,
   readMonths,
-  removeAllMonths,
+  removeMonths,
   writeMonths,
   type EntriesByMonth,
   type MonthReadResults,
@@ -35,15 +36,10 @@ const workLogSlice = createSlice({
     monthSelected(state, { payload }: PayloadAction<string | null>) {
       state.selectedMonth = payload;
     },
-    workLogErased(state) {
-      for (const month of Object.keys(state.months)) {
-        state.months[month] = [];
-      }
-    },
   },
 });
 
-const { monthsUpdated, monthSelected, workLogErased } = workLogSlice.actions;
+const { monthsUpdated, monthSelected } = workLogSlice.actions;
 
 export const workLogReducers = { workLog: workLogSlice.reducer };
 
@@ -94,8 +90,18 @@ export function restoreEntries(backupEntries: readonly WorkEntry[]): StorageThun
 export function eraseWorkLog(): StorageThunk {
   return (dispatch) =>
     runSerially(async () => {
-      await removeAllMonths();
-      dispatch(workLogErased());
+      const months = await listStoredMonths();
+      await removeMonths(months);
+      dispatch(monthsUpdated(await readMonths(months)));
+    });
+}
+
+/** Erases those of `months` that are still unreadable, and loads the others. */
+export function eraseUnreadableMonths(months: readonly string[]): StorageThunk {
+  return (dispatch) =>
+    runSerially(async () => {
+      await removeMonths(mergeMonths(await readMonths(months)).unreadableMonths);
+      dispatch(monthsUpdated(await readMonths(months)));
     });
 }
 

@@ -24,7 +24,7 @@ export const workLog = {
     emptyMessage: 'Tap + to log a day. Next time at the same site takes three taps.',
     unreadableTitle: 'This month could not be read',
     unreadableMessage:
-      'Its entries have not been changed. Try again, and update the app if it keeps happening.',
+      'Its entries have not been changed. Try again or update the app. As a last resort, Backup lets you erase this month alone and restore it from a file.',
     unreadableMonths: 'Could not read %{months}. Those entries are left out here.',
   },
   totals: {
@@ -118,6 +118,7 @@ export const workLog = {
   errors: {
     unreadableMonth: 'Could not read %{months}, so nothing was changed.',
     monthFull: 'A month holds up to %{max} entries, and %{month} would have more.',
+    undoFailed: 'Could not undo',
     shareFailed: 'Could not share. Try again.',
   },
   unpaid: {
@@ -199,10 +200,20 @@ export const workLog = {
     },
   },
   erase: {
-    action: 'Erase the whole work log',
-    title: 'Erase every entry on this phone?',
-    message: 'This cannot be undone. Only a backup file can bring them back.',
-    confirm: 'Erase everything',
-    done: 'Work log erased',
+    all: {
+      action: 'Erase the whole work log',
+      title: 'Erase %{entries} from this phone?',
+      message: 'This cannot be undone. Only a backup file can bring your work log back.',
+      done: 'Work log erased',
+    },
+    unreadable: {
+      action: 'Erase the unreadable months',
+      title: 'Erase %{months}?',
+      message:
+        'This cannot be undone. Other months are kept, and you can then restore a backup or log the work again.',
+      done: 'No unreadable month is left',
+    },
+    confirm: 'Erase',
+    failed: 'Could not erase. Try again.',
   },
 };

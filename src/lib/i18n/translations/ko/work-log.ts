@@ -26,7 +26,7 @@ export const workLog: typeof english = {
     emptyMessage: '+ 를 눌러 하루를 기록해 보세요. 같은 현장은 다음부터 세 번만 누르면 돼요.',
     unreadableTitle: '이 달의 기록을 읽지 못했어요',
     unreadableMessage:
-      '기록은 그대로 두었어요. 다시 시도해 보고, 계속 안 되면 앱을 업데이트해 주세요.',
+      '기록은 그대로 두었어요. 다시 시도하거나 앱을 업데이트해 주세요. 그래도 안 되면 백업 화면에서 이 달만 지우고 복원할 수 있어요.',
     unreadableMonths: '%{months} 기록을 읽지 못해서 여기에는 빠져 있어요.',
   },
   totals: {
@@ -120,6 +120,7 @@ export const workLog: typeof english = {
   errors: {
     unreadableMonth: '%{months} 기록을 읽지 못해서 아무것도 바꾸지 않았어요.',
     monthFull: '한 달에 %{max}건까지 저장할 수 있는데, %{month} 기록이 그보다 많아져요.',
+    undoFailed: '되돌리지 못했어요',
     shareFailed: '공유하지 못했어요. 다시 시도해 주세요.',
   },
   unpaid: {
@@ -202,10 +203,20 @@ export const workLog: typeof english = {
     },
   },
   erase: {
-    action: '근무 기록 모두 지우기',
-    title: '이 휴대폰의 근무 기록을 모두 지울까요?',
-    message: '되돌릴 수 없어요. 백업 파일이 있어야만 다시 불러올 수 있어요.',
-    confirm: '모두 지우기',
-    done: '근무 기록을 모두 지웠어요',
+    all: {
+      action: '근무 기록 모두 지우기',
+      title: '이 휴대폰의 기록 %{entries}을 모두 지울까요?',
+      message: '되돌릴 수 없어요. 백업 파일이 있어야만 다시 불러올 수 있어요.',
+      done: '근무 기록을 모두 지웠어요',
+    },
+    unreadable: {
+      action: '읽지 못하는 달만 지우기',
+      title: '%{months} 기록을 지울까요?',
+      message:
+        '되돌릴 수 없어요. 다른 달은 그대로 남고, 지운 뒤에 백업을 복원하거나 새로 기록할 수 있어요.',
+      done: '이제 읽지 못하는 달이 없어요',
+    },
+    confirm: '지우기',
+    failed: '지우지 못했어요. 다시 시도해 주세요.',
   },
 };
