@@ -28,15 +28,37 @@ from harupum.jobs.pay import MAX_PAY_WON, Pay, is_below_minimum_wage, parse_pay
         ("연봉 3,000~3,400만원", "year", 30_000_000, 34_000_000),
         ("연봉 3천5백만원", "year", 35_000_000, None),
         ("연봉 1억 200만원", "year", 102_000_000, None),
-        ("일급 협의", "day", None, None),
-        ("시급 0원", "hour", None, None),
-        ("월급 2500000만원", "month", None, None),
+        ("연봉 3~4천만원", "year", 30_000_000, 40_000_000),
+        ("연봉 2800~3천만원", "year", 28_000_000, 30_000_000),
+        ("월급 220&#126;250만원", "month", 2_200_000, 2_500_000),
+        ("시급 10.700원", "hour", 10_700, None),
+        ("일당 2교대 15만원", "day", 150_000, None),
+        ("일급 09:00~18:00 12만원", "day", 120_000, None),
+        ("일급 15만원 - 3.3% 공제", "day", 150_000, None),
         ("회사내규에 따름", None, None, None),
         ("", None, None, None),
     ],
 )
 def test_parses_period_and_amounts_and_keeps_the_text(text, period, min_won, max_won):
     assert parse_pay(text) == Pay(text, period, min_won, max_won)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "일급 협의",
+        "시급 0원",
+        "월급 2500000만원",
+        "월급 250",
+        "시급 2027년 최저임금",
+        "월급 협의 (식대 10만원)",
+        "시급 협의, 월 220만원",
+        "일당 최대 20만원",
+        "일급 15만원 이하",
+    ],
+)
+def test_number_that_may_not_be_the_pay_is_no_amount(text):
+    assert parse_pay(text).min_won is None
 
 
 @given(st.text(alphabet="0123456789,. ~-백천만억원이상", max_size=60))
