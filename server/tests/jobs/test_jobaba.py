@@ -83,7 +83,9 @@ def test_first_request_asks_for_one_row_to_learn_the_total(fetch_rows, http_mock
 
 
 def test_full_scan_reads_from_the_last_page_to_page_one(fetch_rows, http_mock):
-    fetch_rows(build_jobaba_page([build_jobaba_row(RCPT_BGNG_DE="20200101")], total=2_001))
+    old_rows = [build_jobaba_row(RCPT_BGNG_DE="20200101")] * 1_000
+
+    fetch_rows(build_jobaba_page(old_rows, total=3_000))
 
     assert list_requested_pages(http_mock) == [3, 2, 1]
 
@@ -99,6 +101,11 @@ def test_incremental_run_stops_after_a_page_of_old_rows(fetch_rows, http_mock):
 
 def test_empty_result_is_not_an_error(fetch_rows):
     assert fetch_rows(NO_RESULTS_DOCUMENT) == []
+
+
+def test_pages_with_fewer_rows_than_the_total_are_an_error(fetch_rows):
+    with pytest.raises(JobSourceError, match="10 rows with a total of 2000"):
+        fetch_rows(build_jobaba_page([build_jobaba_row()] * 5, total=2_000))
 
 
 def test_empty_page_within_the_total_is_an_error(fetch_rows):

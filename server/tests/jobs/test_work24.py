@@ -60,6 +60,10 @@ def test_road_code_disambiguates_a_split_region(fetch_row):
     assert fetch_row(region="인천 서구", strtnmCd="282900000001").region_codes == ["28290"]
 
 
+def test_region_name_disambiguates_a_former_road_code(fetch_row):
+    assert fetch_row(region="인천 검단구", strtnmCd="282600000001").region_codes == ["28290"]
+
+
 def test_region_name_applies_without_a_road_code(fetch_row):
     assert fetch_row(region="전남광주 여수시", strtnmCd=None).region_codes == ["12130"]
 
@@ -115,6 +119,25 @@ def test_empty_last_page_ends_the_scan(fetch_rows):
     first_page = build_work24_page([build_work24_row()] * 100, total=101)
 
     assert len(fetch_rows(first_page, NO_RESULTS_BODY)) == 100
+
+
+@pytest.mark.parametrize(
+    ("listing_count", "closed_count"), [(201, 1), (250, 1), (500, 100), (500, 150)]
+)
+def test_listings_that_close_during_a_scan_hide_no_open_one(http_mock, listing_count, closed_count):
+    all_rows = [build_work24_row(wantedAuthNo=f"K{index}") for index in range(listing_count)]
+
+    def serve_page(request):
+        open_rows = all_rows if len(http_mock.calls) < 2 else all_rows[closed_count:]
+        offset = (int(request.params["startPage"]) - 1) * 100
+        rows = open_rows[offset : offset + 100]
+        return 200, {}, build_work24_page(rows, len(open_rows)) if rows else NO_RESULTS_BODY
+
+    http_mock.add_callback("GET", MOCK_URL, serve_page)
+
+    listings = Work24Source(API_KEY, MOCK_URL).fetch_rows(None)
+
+    assert len({listing.source_id for listing in listings}) == listing_count
 
 
 def test_empty_page_before_the_last_is_an_error(fetch_rows):

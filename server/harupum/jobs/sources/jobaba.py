@@ -38,15 +38,19 @@ class JobabaSource:
         """Read from the last page backwards, because the data set lists its oldest rows first."""
         cutoff_date = date.min if since is None else to_korea_date(since) - PUBLICATION_DELAY
         total_count, _ = self._fetch_page(1, page_size=1)
+        row_count = 0
         for page_number in range(math.ceil(total_count / PAGE_SIZE), 0, -1):
             _, raw_rows = self._fetch_page(page_number, PAGE_SIZE)
             if not raw_rows:
                 raise JobSourceError(f"Page {page_number} is empty with a total of {total_count}")
             rows = list(parse_rows(reversed(raw_rows), _parse_row))
             yield from rows
+            row_count += len(rows)
             posting_dates = [row.posted_on for row in rows if isinstance(row, SourceListing)]
             if posting_dates and max(posting_dates) < cutoff_date:
                 return
+        if row_count < total_count:
+            raise JobSourceError(f"The pages hold {row_count} rows with a total of {total_count}")
 
     def _fetch_page(self, page_number: int, page_size: int) -> tuple[int, list[object]]:
         """Return the total number of rows and the rows of one page. The first page is 1."""

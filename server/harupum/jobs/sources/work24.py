@@ -1,5 +1,6 @@
 """Adapter for the listing API of Work24 (고용24), the national public employment service."""
 
+import math
 import re
 from collections.abc import Iterator
 from datetime import date, datetime
@@ -44,20 +45,36 @@ class Work24Source:
     def fetch_rows(self, since: datetime | None) -> Iterator[SourceRow]:
         # A full scan runs daily, so the last three days always include `since`.
         date_filter = {} if since is None else {"regDate": "D-3"}
-        row_count = remaining_count = 0
+        row_count = previous_total_count = 0
         for page_number in range(1, MAX_PAGE_NUMBER + 1):
             total_count, rows = self._fetch_page(page_number, date_filter)
-            # Listings that close during a scan can empty the last page, but not an earlier one.
-            if not rows and remaining_count > PAGE_SIZE:
-                raise JobSourceError(
-                    f"Page {page_number} is empty with {remaining_count} rows remaining"
-                )
+            if not rows:
+                # Listings that close during a scan can empty the last page, but no earlier one.
+                if (remaining_count := previous_total_count - row_count) > PAGE_SIZE:
+                    raise JobSourceError(
+                        f"Page {page_number} is empty with {remaining_count} rows remaining"
+                    )
+                total_count = row_count
+            closed_count = previous_total_count - total_count
+            yield from self._fetch_shifted_rows(page_number, closed_count, date_filter)
             yield from parse_rows(rows, _parse_row)
             row_count += len(rows)
-            remaining_count = total_count - row_count
-            if not rows or remaining_count <= 0:
+            if row_count >= total_count:
                 return
+            previous_total_count = total_count
         raise JobSourceError(f"Results exceed the API's limit of {MAX_PAGE_NUMBER} pages")
+
+    def _fetch_shifted_rows(
+        self, page_number: int, closed_count: int, filters: dict[str, str]
+    ) -> Iterator[SourceRow]:
+        """Reread the pages before `page_number` into which closed listings moved unread rows.
+
+        A full scan would otherwise delete those rows as withdrawn.
+        """
+        first_page_number = max(1, page_number - math.ceil(closed_count / PAGE_SIZE))
+        for earlier_page_number in range(first_page_number, page_number):
+            _, rows = self._fetch_page(earlier_page_number, filters)
+            yield from parse_rows(rows, _parse_row)
 
     def _fetch_page(self, page_number: int, filters: dict[str, str]) -> tuple[int, list[Element]]:
         """Return the total number of matches and the rows of one page."""
@@ -97,8 +114,7 @@ def _parse_row(row: Element) -> SourceListing:
         title=title,
         company=_get_text(row, "company"),
         industry=classify_listing(title, occupation_code=_get_text(row, "jobsCd")),
-        region_codes=resolve_region_code(_get_text(row, "strtnmCd")[:5])
-        or resolve_region_text(_get_text(row, "region")),
+        region_codes=_resolve_regions(row),
         pay=_parse_salary(row),
         posted_on=_parse_date(_get_text(row, "regDt")),
         closes_on=_parse_date(closing_text) if closing_text else None,
@@ -112,11 +128,18 @@ def _parse_row(row: Element) -> SourceListing:
     )
 
 
+def _resolve_regions(row: Element) -> list[str]:
+    """Prefer the road code. The name selects among the successors of a region that was split."""
+    road_codes = resolve_region_code(_get_text(row, "strtnmCd")[:5])
+    name_codes = resolve_region_text(_get_text(row, "region"))
+    return [code for code in road_codes if code in name_codes] or road_codes or name_codes
+
+
 def _parse_salary(row: Element) -> Pay:
     """Prefer minSal and maxSal to the amounts in `sal`, which can omit the upper bound."""
     pay = parse_pay(f"{_get_text(row, 'salTpNm')} {_get_text(row, 'sal')}".strip())
     min_won = int(_get_text(row, "minSal") or 0)
-    if not min_won:
+    if pay.period is None or not min_won:
         return pay
     return create_pay(pay.text, pay.period, min_won, int(_get_text(row, "maxSal") or 0))
 
