@@ -4,14 +4,10 @@ from datetime import date, timedelta
 from typing import Any
 
 from harupum.core.contact_filter import contains_contact_details
+from harupum.jobs.duplicates import build_duplicate_values
 from harupum.jobs.pay import is_below_minimum_wage
 from harupum.jobs.sources.base import SourceListing
-from harupum.jobs.text import (
-    build_comparison_key,
-    build_duplicate_key,
-    clean_text,
-    is_title_truncated,
-)
+from harupum.jobs.text import clean_text
 from harupum.regions.catalog import roll_up_district
 
 # Work24 gives its own until-filled listings the same lifetime.
@@ -50,7 +46,5 @@ def build_listing_values(listing: SourceListing, today: date) -> dict[str, Any] 
         "posted_on": posted_on,
         "closes_on": listing.closes_on,
         "expires_on": expires_on,
-        "duplicate_key": build_duplicate_key(company, title),
-        "title_key": build_comparison_key(title),
-        "is_title_truncated": is_title_truncated(title),
+        **build_duplicate_values(company, title),
     }

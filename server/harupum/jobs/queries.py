@@ -22,6 +22,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from harupum.core.industry import Industry
 from harupum.core.korea_time import get_korea_today
 from harupum.core.text_search import filter_by_keyword, match_keyword
+from harupum.jobs.duplicates import has_preferred_copy
 from harupum.jobs.models import JobListing, JobListingRegion
 from harupum.jobs.pay import PayPeriod
 
@@ -155,9 +156,12 @@ def _select_distinct_listings(
     filters: JobFilters, indexed_model: type[JobListing | JobListingRegion]
 ) -> Statement:
     """Apply the industry and pay period to `indexed_model`, whose index the query scans."""
-    statement = select_open_listings().where(~JobListing.is_duplicate)
-    if filters.industry:
-        statement = statement.where(indexed_model.industry == filters.industry)
-    if filters.pay_period:
-        statement = statement.where(indexed_model.pay_period == filters.pay_period)
-    return statement
+    all_values = {"industry": filters.industry, "pay_period": filters.pay_period}
+    column_values = {name: value for name, value in all_values.items() if value}
+    if not column_values:
+        return select_open_listings().where(~JobListing.is_duplicate)
+    return select_open_listings().where(
+        *(getattr(indexed_model, name) == value for name, value in column_values.items()),
+        # A duplicate stands in for a preferred copy that these filters exclude.
+        ~JobListing.is_duplicate | ~has_preferred_copy(**column_values),
+    )

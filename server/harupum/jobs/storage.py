@@ -10,26 +10,23 @@ from uuid import uuid4
 from sqlalchemy import (
     JSON,
     Row,
-    SQLColumnExpression,
     Text,
     Uuid,
     any_,
     cast,
     delete,
-    exists,
     func,
     literal,
     literal_column,
     select,
-    tuple_,
     update,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
-from sqlalchemy.orm import aliased
 
 from harupum.core.extensions import db
 from harupum.core.korea_time import get_korea_today
 from harupum.core.models import Base
+from harupum.jobs.duplicates import has_preferred_copy
 from harupum.jobs.models import JobListing, JobListingRegion
 from harupum.jobs.sources.base import JobProvider
 from harupum.regions.catalog import list_enclosing_codes
@@ -99,23 +96,10 @@ def delete_unseen_listings(provider: JobProvider, run_number: int) -> None:
 
 
 def mark_duplicates(duplicate_keys: Collection[str] | None = None) -> None:
-    """Recompute `is_duplicate` for the listings with `duplicate_keys`, or for all.
-
-    A listing is a duplicate if an open listing of higher precedence has the same company, all its
-    regions and the same title. A truncated title equals any title that it is a prefix of.
-    """
-    other = aliased(JobListing)
-    is_duplicate = exists().where(
-        other.duplicate_key == JobListing.duplicate_key,
-        other.expires_on >= get_korea_today(),
-        other.region_codes.contains(JobListing.region_codes),
-        (other.title_key == JobListing.title_key)
-        | (JobListing.is_title_truncated & func.starts_with(other.title_key, JobListing.title_key)),
-        _build_precedence(other) > _build_precedence(JobListing),
-    )
+    """Recompute `is_duplicate` for the listings with `duplicate_keys`, or for all."""
     statement = (
         update(JobListing)
-        .where(JobListing.is_duplicate != is_duplicate)
+        .where(JobListing.is_duplicate != has_preferred_copy())
         .values(is_duplicate=~JobListing.is_duplicate)
     )
     if duplicate_keys is not None:
@@ -123,17 +107,6 @@ def mark_duplicates(duplicate_keys: Collection[str] | None = None) -> None:
             JobListing.duplicate_key == any_(literal(list(duplicate_keys), ARRAY(Text)))
         )
     db.session.execute(statement, execution_options=_BULK_OPTIONS)
-
-
-def _build_precedence(listing: type[JobListing]) -> SQLColumnExpression[Any]:
-    """Rank copies of one job: the complete title, more regions, a stated pay, then the newest."""
-    return tuple_(
-        func.length(listing.title_key),
-        func.cardinality(listing.region_codes),
-        listing.pay_period.is_not(None),
-        listing.posted_on,
-        listing.id,
-    )
 
 
 def _replace_listing_regions(listings: Sequence[Row[*tuple[Any, ...]]]) -> None:

@@ -32,6 +32,21 @@ def test_truncated_title_is_a_copy_of_the_complete_one(visitor_client):
     assert list_source_ids(visitor_client) == ["complete"]
 
 
+@pytest.mark.parametrize(
+    ("query", "expected_id"),
+    [
+        ({"payPeriod": "day"}, "truncated"),
+        ({"payPeriod": "day", "region": SUWON}, "truncated"),
+        ({"industry": "logistics"}, "complete"),
+    ],
+)
+def test_filter_lists_the_preferred_copy_among_those_that_match(visitor_client, query, expected_id):
+    sync_rows(build_listing("truncated", title=f"{TITLE[:27]}...", pay="일급 130000원"))
+    sync_rows(build_listing("complete", title=TITLE, pay="협의"), provider=JobProvider.SARAMIN)
+
+    assert list_source_ids(visitor_client, **query) == [expected_id]
+
+
 def test_copy_with_more_regions_is_listed(visitor_client):
     sync_rows(
         build_listing("one region", title=TITLE, region_codes=[SUWON]),

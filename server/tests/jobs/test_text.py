@@ -13,6 +13,8 @@ from harupum.jobs.text import MAX_TEXT_LENGTH, clean_text
         ("철근공 모집 [김가나 반장 01000001234] 숙식 제공", "철근공 모집 숙식 제공"),
         ("철근공 모집 담당 김가나 ☎ 010.0000.1234", "철근공 모집"),
         ("철근공 모집 (담당자: 김가나)", "철근공 모집"),
+        ("철근공 모집 (김가나 반장)", "철근공 모집"),
+        ("철근공 모집 문의: hr@gaon.example", "철근공 모집"),
         ("배송 기사 모집 1588-0000", "배송 기사 모집"),
     ],
 )
@@ -21,7 +23,15 @@ def test_removes_markup_and_contact_details(text, expected_text):
 
 
 @pytest.mark.parametrize(
-    "text", ["연봉 30000000원 ~ 35000000원", "검수 담당자 모집", "09:00~18:00 2027-01-08 시작"]
+    "text",
+    [
+        "연봉 30000000원 ~ 35000000원",
+        "검수 담당자 모집",
+        "담당: 입출고",
+        "경력직 (조립팀 반장)",
+        "09:00~18:00 2027-01-08 시작",
+        "주간 (07:00) 0700-1600",
+    ],
 )
 def test_keeps_pay_dates_and_job_titles(text):
     assert clean_text(text) == text
