@@ -6,13 +6,10 @@ from contextlib import contextmanager
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, exists, func, select, update
+from sqlalchemy import Select, exists, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 
-from harupum.accounts.models import User
-from harupum.audit.service import record_moderator_action
 from harupum.community.models import IS_POST_VISIBLE, Board, Post
-from harupum.core.errors import ApiError
 from harupum.core.extensions import db
 from harupum.site_ratings.models import ReviewMetric, SiteSummary
 from harupum.site_ratings.tallies import (
@@ -20,8 +17,8 @@ from harupum.site_ratings.tallies import (
     delete_aggregates,
     lock_summaries,
     replace_tallies,
+    tally_reviews,
 )
-from harupum.sites.service import get_canonical_site, lock_sites_for_merge, redirect_site
 
 
 @contextmanager
@@ -37,30 +34,13 @@ def maintain_site_aggregates(author_id: UUID, site_ids: Iterable[UUID | None]) -
         _refresh_activity(summary)
 
 
-def merge_sites(moderator: User, source_site_id: UUID, target_site_id: UUID) -> None:
-    """Move the posts and names of the source site to the target site."""
-    lock_sites_for_merge()
-    source = get_canonical_site(source_site_id)
-    target = get_canonical_site(target_site_id)
-    if source is target:
-        raise ApiError(409, "same_site", "siteId and targetSiteId refer to the same site.")
-
-    redirect_site(source, target)
-    db.session.execute(update(Post).where(Post.site_id == source.id).values(site_id=target.id))
-    delete_aggregates(source.id)
-    # The tallies cannot be added, because a member who reviewed both sites now counts once.
-    rebuild_site_aggregates(target.id)
-
-    details = {"sourceName": source.name, "targetName": target.name}
-    record_moderator_action(moderator, "merge_sites", "site", target.id, details)
-
-
 def rebuild_site_aggregates(site_id: UUID) -> None:
     """Recount all reviews of a site. The caller must exclude concurrent writes to its posts."""
     delete_aggregates(site_id)
     [summary] = lock_summaries([site_id])
     latest_reviews = _select_reviews(site_id).ext(distinct_on(Post.author_id))
-    replace_tallies(summary, removed=Counter(), added=_tally_reviews(latest_reviews))
+    tallies = tally_reviews(db.session.execute(latest_reviews))
+    replace_tallies(summary, removed=Counter(), added=tallies)
     _refresh_activity(summary)
 
 
@@ -73,16 +53,8 @@ def _select_reviews(site_id: UUID) -> Select[*tuple[Any, ...]]:
 
 
 def _tally_latest_review(site_id: UUID, author_id: UUID) -> Tallies:
-    return _tally_reviews(_select_reviews(site_id).where(Post.author_id == author_id).limit(1))
-
-
-def _tally_reviews(statement: Select[*tuple[Any, ...]]) -> Tallies:
-    return Counter(
-        (metric, int(value))
-        for row in db.session.execute(statement)
-        for metric, value in zip(ReviewMetric, row, strict=True)
-        if value is not None
-    )
+    latest_review = _select_reviews(site_id).where(Post.author_id == author_id).limit(1)
+    return tally_reviews(db.session.execute(latest_review))
 
 
 def _refresh_activity(summary: SiteSummary) -> None:

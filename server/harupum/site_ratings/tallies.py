@@ -1,7 +1,7 @@
 """Incremental maintenance of the aggregates, so that no request reads all reviews of a site."""
 
 from collections import Counter
-from collections.abc import Collection
+from collections.abc import Collection, Iterable, Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
@@ -13,9 +13,22 @@ from harupum.site_ratings.models import ReviewMetric, SiteSummary, SiteTally
 # Below this count, an employer could match the median to one member's payroll entry.
 MIN_PAY_MEMBER_COUNT = 5
 PAY_ROUNDING_WON = 10_000
+# Pay is tallied rounded down to this step. With exact amounts, the median of an even count would
+# tell a member the other middle amount to the won: they could edit theirs until the result flips.
+PAY_BIN_WON = PAY_ROUNDING_WON // 2
 
 # Member counts by metric and value.
 Tallies = Counter[tuple[ReviewMetric, int]]
+
+
+def tally_reviews(reviews: Iterable[Sequence[int | None]]) -> Tallies:
+    """Count `reviews`, each of which holds its values in the order of `ReviewMetric`."""
+    return Counter(
+        (metric, value - value % PAY_BIN_WON if metric is ReviewMetric.PAY_WON else int(value))
+        for review in reviews
+        for metric, value in zip(ReviewMetric, review, strict=True)
+        if value is not None
+    )
 
 
 def lock_summaries(site_ids: Collection[UUID]) -> list[SiteSummary]:

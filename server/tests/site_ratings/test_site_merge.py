@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import select
 
 from harupum.audit.models import AuditEntry
-from harupum.community.site_aggregates import merge_sites
+from harupum.community.site_merges import merge_sites
 from harupum.core.extensions import db
 from tests.support.community import (
     SITE_NAME,

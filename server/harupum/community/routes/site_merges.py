@@ -3,7 +3,7 @@ from uuid import UUID
 
 from harupum.accounts.auth import get_current_member, require_moderator
 from harupum.community.schemas import SiteMergeSchema
-from harupum.community.site_aggregates import merge_sites
+from harupum.community.site_merges import merge_sites
 from harupum.core.api import ApiBlueprint
 from harupum.site_ratings.schemas import SiteDetailSchema
 from harupum.site_ratings.service import get_site_detail
