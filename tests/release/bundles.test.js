@@ -25,3 +25,13 @@ test.each(['', 'http://api.example.com'])(
     );
   },
 );
+
+test('a build for another server does not reuse the cached API URL', () => {
+  function getCacheVersion(apiUrl) {
+    jest.resetModules();
+    jest.replaceProperty(process, 'env', { ...process.env, EXPO_PUBLIC_API_URL: apiUrl });
+    return require('../../metro.config').cacheVersion;
+  }
+
+  expect(getCacheVersion('https://a.example')).not.toBe(getCacheVersion('https://b.example'));
+});

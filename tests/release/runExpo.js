@@ -6,14 +6,15 @@ const { promisify } = require('node:util');
 
 /** Runs the Expo CLI on the production entry and resolves to its standard output. */
 async function runExpo(cliArguments, apiUrl = 'https://api.example.com') {
-  const { NODE_ENV, JEST_WORKER_ID, ...inheritedVariables } = process.env;
   const { stdout } = await promisify(execFile)(
     process.execPath,
     [require.resolve('expo/bin/cli'), ...cliArguments],
     {
       cwd: path.resolve(__dirname, '../..'),
       env: {
-        ...inheritedVariables,
+        ...process.env,
+        NODE_ENV: undefined,
+        JEST_WORKER_ID: undefined,
         EXPO_NO_TELEMETRY: '1',
         EXPO_OFFLINE: '1',
         EXPO_PUBLIC_API_URL: apiUrl,
