@@ -3,6 +3,7 @@ const korean = require('../../assets/locales/ko.json');
 const { runExpo } = require('./runExpo');
 
 let manifest;
+let gradleProperties;
 let infoPlist;
 
 const getUsageKeys = (values) =>
@@ -15,6 +16,7 @@ beforeAll(async () => {
     await runExpo(['config', '--type', 'introspect', '--json']),
   )._internal;
   manifest = modResults.android.manifest.manifest;
+  gradleProperties = modResults.android.gradleProperties;
   infoPlist = modResults.ios.infoPlist;
 });
 
@@ -33,6 +35,12 @@ test('Android requests only the permissions that the app uses', () => {
 
 test('Android backup is off', () => {
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+});
+
+test("Android's storage limit is raised for the work log", () => {
+  expect(gradleProperties).toContainEqual(
+    expect.objectContaining({ key: 'AsyncStorage_db_size_in_MB', value: '64' }),
+  );
 });
 
 test.each([
