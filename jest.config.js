@@ -23,9 +23,6 @@ function createProject(displayName, preset, testMatch) {
     modulePathIgnorePatterns: ['<rootDir>/server/'],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
-      // Metro resolves this to the source. The CommonJS build's callbacks are not worklets.
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       // The builds for React Native need XMLHttpRequest and WebSocket, which Node lacks.
       '^axios$': require.resolve('axios'),
       '^engine.io-client$': require.resolve('engine.io-client'),

@@ -1,22 +1,13 @@
 import { Image, type ImageSource } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { ActivityIndicator, Animated, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText, Button } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { colors, spacing } from '@/theme';
 
-const MAX_SCALE = 5;
-const DOUBLE_TAP_SCALE = 2.5;
-const SWIPE_DISTANCE = 60;
+import { useZoomGesture } from '../hooks/useZoomGesture';
 
 interface ZoomablePhotoProps {
   source: ImageSource;
@@ -28,51 +19,8 @@ interface ZoomablePhotoProps {
 /** A photo that zooms by pinch or double tap and pans while zoomed. */
 export function ZoomablePhoto({ source, label, onSwipe }: ZoomablePhotoProps): ReactNode {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
-  const scale = useSharedValue(1);
-  const offsetX = useSharedValue(0);
-  const offsetY = useSharedValue(0);
-
-  function constrainOffsets(targetScale: number): void {
-    'worklet';
-    const overflow = (targetScale - 1) / 2;
-    offsetX.set(withTiming(clamp(offsetX.get(), -width * overflow, width * overflow)));
-    offsetY.set(withTiming(clamp(offsetY.get(), -height * overflow, height * overflow)));
-  }
-
-  const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))
-    .onEnd(() => constrainOffsets(scale.get()));
-
-  const pan = Gesture.Pan()
-    .maxPointers(1)
-    .onChange(({ changeX, changeY }) => {
-      offsetX.set(offsetX.get() + changeX);
-      if (scale.get() > 1) offsetY.set(offsetY.get() + changeY);
-    })
-    .onEnd(({ translationX }, isCompleted) => {
-      if (isCompleted && scale.get() === 1 && Math.abs(translationX) > SWIPE_DISTANCE) {
-        scheduleOnRN(onSwipe, -Math.sign(translationX));
-      }
-      constrainOffsets(scale.get());
-    });
-
-  const doubleTap = Gesture.Tap()
-    .numberOfTaps(2)
-    .onEnd(() => {
-      const targetScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
-      scale.set(withTiming(targetScale));
-      constrainOffsets(targetScale);
-    });
-
-  const transformStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: offsetX.get() },
-      { translateY: offsetY.get() },
-      { scale: scale.get() },
-    ],
-  }));
+  const zoom = useZoomGesture(onSwipe);
 
   if (status === 'failed') {
     return (
@@ -86,7 +34,7 @@ export function ZoomablePhoto({ source, label, onSwipe }: ZoomablePhotoProps): R
   }
 
   return (
-    <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan))}>
+    <GestureDetector gesture={zoom.gesture}>
       <View collapsable={false} style={styles.viewport}>
         {status === 'loading' && (
           <ActivityIndicator
@@ -95,7 +43,7 @@ export function ZoomablePhoto({ source, label, onSwipe }: ZoomablePhotoProps): R
             style={StyleSheet.absoluteFill}
           />
         )}
-        <Animated.View style={[styles.photo, transformStyle]}>
+        <Animated.View style={[styles.photo, zoom.style]}>
           <Image
             accessible
             accessibilityLabel={label}
