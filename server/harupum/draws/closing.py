@@ -1,15 +1,14 @@
 """The transition from open to closed."""
 
-import hashlib
-
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from harupum.core.extensions import db
 from harupum.core.korea_time import get_utc_now
 from harupum.core.realtime import emit_after_commit
-from harupum.draws.models import Draw, DrawEntry, DrawStatus
-from harupum.draws.queries import build_open_draw, iterate_entry_text, lock_draw
+from harupum.draws.entries import hash_entries, insert_entries
+from harupum.draws.models import Draw, DrawStatus
+from harupum.draws.queries import build_open_draw, lock_draw
 from harupum.tickets.models import Ticket
 from harupum.tickets.week_lock import close_week, get_open_week
 from harupum.tickets.weeks import DrawWeek
@@ -53,21 +52,10 @@ def close_draw(week: DrawWeek) -> None:
 
 
 def publish_entries(draw: Draw) -> None:
-    """Copy the week's ticket ids in ascending order and record their count and SHA-256."""
-    ticket_index = func.row_number().over(order_by=Ticket.id) - 1
-    result = db.session.connection().execute(
-        insert(DrawEntry).from_select(
-            ["week_id", "ticket_index", "ticket_id"],
-            select(Ticket.week_id, ticket_index, Ticket.id).where(Ticket.week_id == draw.week_id),
-        ),
-        execution_options={"preserve_rowcount": True},
-    )
-    digest = hashlib.sha256()
-    for chunk in iterate_entry_text(draw.week_id, result.rowcount):
-        digest.update(chunk.encode())
+    entry_count = insert_entries(draw.week_id)
+    draw.entries_hash = hash_entries(draw.week_id, entry_count)
+    draw.ticket_count = entry_count
     draw.status = DrawStatus.CLOSED
-    draw.ticket_count = result.rowcount
-    draw.entries_hash = digest.hexdigest()
     draw.closed_at = get_utc_now()
     emit_after_commit("draw:closed", {"weekId": draw.week_id})
 

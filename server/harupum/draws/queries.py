@@ -1,25 +1,23 @@
-"""Reads of draws and their entries."""
+"""Reads of draws."""
 
 import re
-from collections.abc import Iterator
 from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Text, cast, func, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import selectinload
 
-from harupum.core.errors import ApiError, NotFoundError
+from harupum.core.errors import NotFoundError
 from harupum.core.extensions import db
 from harupum.core.korea_time import get_utc_now
 from harupum.core.pagination import Page, fetch_page
 from harupum.draws.models import Draw, DrawEntry, DrawStatus, DrawWinner
 from harupum.tickets.models import Ticket
+from harupum.tickets.service import is_held_in_week
 from harupum.tickets.week_lock import get_open_week
 from harupum.tickets.weeks import DrawWeek
 
 INITIAL_PRIZE = "편의점 상품권"
-ENTRY_CHUNK_SIZE = 10_000
 
 _WEEK_ID_PATTERN = re.compile(r"[0-9]{4}-W[0-9]{2}")
 
@@ -76,50 +74,11 @@ def get_draw_detail(week_id: str, member_id: UUID | None) -> DrawDetail:
     held_indices = (
         select(DrawEntry.ticket_index)
         .join(Ticket, Ticket.id == DrawEntry.ticket_id)
-        .where(Ticket.user_id == member_id, Ticket.week_id == week_id)
+        .where(is_held_in_week(member_id, week_id))
     )
     # A settled prize outlives its ticket in the ledger.
     won_indices = select(DrawWinner.ticket_index).filter_by(user_id=member_id, week_id=week_id)
     return DrawDetail(draw, sorted(db.session.scalars(held_indices.union(won_indices))))
-
-
-def list_entries(week_id: str, cursor: str | None, limit: int) -> Page[Any]:
-    _get_entry_count(week_id)
-    statement = select(DrawEntry.ticket_index, DrawEntry.ticket_id).filter_by(week_id=week_id)
-    return fetch_page(statement, [DrawEntry.ticket_index], cursor, limit, descending=False)
-
-
-def stream_entry_text(week_id: str) -> Iterator[str]:
-    """Return the entry text in chunks, holding no connection while a slow client reads one."""
-    chunks = iterate_entry_text(week_id, _get_entry_count(week_id))
-
-    def release_connection(chunk: str) -> str:
-        db.session.rollback()
-        return chunk
-
-    return (release_connection(chunk) for chunk in chunks)
-
-
-def iterate_entry_text(week_id: str, entry_count: int) -> Iterator[str]:
-    """Yield the text that `entries_hash` covers: each ticket id in index order, then a newline."""
-    joined_ids = func.aggregate_strings(cast(DrawEntry.ticket_id, Text), "\n")
-    for start_index in range(0, entry_count, ENTRY_CHUNK_SIZE):
-        chunk = db.session.scalar(
-            select(joined_ids.aggregate_order_by(DrawEntry.ticket_index)).where(
-                DrawEntry.week_id == week_id,
-                DrawEntry.ticket_index >= start_index,
-                DrawEntry.ticket_index < start_index + ENTRY_CHUNK_SIZE,
-            )
-        )
-        yield f"{chunk}\n"
-
-
-def _get_entry_count(week_id: str) -> int:
-    """Return the number of published entries, or refuse the request while the ids are secret."""
-    ticket_count = get_draw(week_id).ticket_count
-    if ticket_count is None:
-        raise ApiError(409, "draw_not_closed", "Ticket ids are secret until the draw closes.")
-    return ticket_count
 
 
 def _select_draws() -> Select[Draw]:

@@ -14,7 +14,7 @@ from harupum.core.api import ApiBlueprint
 from harupum.core.idempotency import idempotent
 from harupum.core.pagination import Page, PageQuerySchema
 from harupum.core.rate_limits import limit_per_address
-from harupum.draws import operations, prizes, queries, schemas
+from harupum.draws import entries, operations, prizes, queries, schemas
 from harupum.draws.lottery import LotteryResult
 from harupum.draws.models import Draw, DrawWinner
 
@@ -50,7 +50,7 @@ def get_draw(week_id: str) -> queries.DrawDetail:
 @blueprint.response(200, schemas.DrawEntryPageSchema)
 def list_draw_entries(query: dict[str, Any], week_id: str) -> Page[Any]:
     """List the ticket ids of a closed draw in index order, without owners."""
-    return queries.list_entries(week_id, **query)
+    return entries.list_entries(week_id, **query)
 
 
 @blueprint.get("/draws/<week_id>/entries.txt")
@@ -58,7 +58,7 @@ def list_draw_entries(query: dict[str, Any], week_id: str) -> Page[Any]:
 @limit_per_address("10/minute")
 def download_draw_entries(week_id: str) -> Response:
     """Download the text whose SHA-256 is `entriesHash`: one ticket id per line."""
-    return Response(stream_with_context(queries.stream_entry_text(week_id)), mimetype="text/plain")
+    return Response(stream_with_context(entries.stream_entry_text(week_id)), mimetype="text/plain")
 
 
 @blueprint.get("/prizes")

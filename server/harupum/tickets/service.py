@@ -6,7 +6,7 @@ from datetime import date, datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import ColumnElement, and_, delete, func, select, tuple_
 
 from harupum.accounts.service import lock_member
 from harupum.core.errors import ApiError
@@ -74,12 +74,22 @@ def delete_member_tickets(member_id: UUID) -> None:
     db.session.execute(delete(Ticket).where(Ticket.user_id == member_id))
 
 
+def is_held_in_week(member_id: UUID, week_id: str) -> ColumnElement[bool]:
+    """Return the SQL condition for the member's tickets of one week.
+
+    PostgreSQL estimates no rows for a week that is newer than its statistics, so a plain
+    `week_id = …` scans the whole week in the (week_id, id) index. A row comparison cannot use it.
+    """
+    columns, values = tuple_(Ticket.user_id, Ticket.week_id), (member_id, week_id)
+    return and_(Ticket.user_id == member_id, columns >= values, columns <= values)
+
+
 def get_ticket_week(member_id: UUID) -> TicketWeek:
     now = get_utc_now()
     week = get_open_week(now)
     daily_counts = _count_daily_tickets(member_id, to_korea_date(now))
     ticket_count = db.session.scalars(
-        select(func.count()).where(Ticket.user_id == member_id, Ticket.week_id == week.id)
+        select(func.count()).where(is_held_in_week(member_id, week.id))
     ).one()
     return TicketWeek(
         week_id=week.id,

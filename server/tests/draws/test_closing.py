@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import select
 
 from harupum.core.extensions import db
-from harupum.draws import queries
+from harupum.draws import entries
 from harupum.draws.closing import close_draw, close_due_draws, create_missing_draws
 from harupum.draws.models import DrawEntry
 from harupum.tickets.service import grant_comment_tickets
@@ -16,7 +16,7 @@ from tests.support.queries import count_rows
 
 
 def test_published_hash_covers_the_ticket_ids_in_order(member, visitor_client, monkeypatch):
-    monkeypatch.setattr(queries, "ENTRY_CHUNK_SIZE", 3)
+    monkeypatch.setattr(entries, "ENTRY_CHUNK_SIZE", 3)
     tickets = create_closed_draw([member] * 10)
 
     entry_text = visitor_client.get(f"{DRAW_PATH}/entries.txt", buffered=True).text

@@ -1,6 +1,16 @@
 import pytest
+from sqlalchemy import text
 
-from tests.draws.builders import DRAW_PATH, WEEK, create_closed_draw, create_settled_draw
+from harupum.core.extensions import db
+from harupum.draws.queries import get_draw_detail
+from harupum.tickets.service import get_ticket_week
+from tests.draws.builders import (
+    DRAW_PATH,
+    WEEK,
+    create_closed_draw,
+    create_settled_draw,
+    create_tickets,
+)
 from tests.support.factories import UserFactory
 from tests.support.queries import record_queries
 
@@ -31,3 +41,36 @@ def test_list_runs_a_constant_number_of_queries(member, member_client, path):
         assert len(member_client.get(path).json["items"]) == 5
 
     assert len(five_item_statements) == len(one_item_statements)
+
+
+def count_ticket_reads(function):
+    """Return how many rows of `tickets` PostgreSQL reads while `function` runs."""
+    query = text(
+        "SELECT seq_tup_read + idx_tup_fetch FROM pg_stat_xact_user_tables"
+        " WHERE relname = 'tickets'"
+    )
+    initial_count = db.session.scalar(query)
+    function()
+    return db.session.scalar(query) - initial_count
+
+
+@pytest.fixture
+def previous_week_statistics(app):
+    """Planner statistics that were collected before `WEEK` had any ticket."""
+    create_tickets(UserFactory.create_batch(20) * 50, WEEK.add_weeks(-1))
+    db.session.execute(text("ANALYZE tickets"))
+
+
+@pytest.mark.usefixtures("previous_week_statistics")
+def test_week_count_reads_only_the_members_tickets(member, other_member, set_korea_time):
+    set_korea_time("2027-01-08 12:00")
+    create_tickets([member] + [other_member] * 100)
+
+    assert count_ticket_reads(lambda: get_ticket_week(member.id)) < 10
+
+
+@pytest.mark.usefixtures("previous_week_statistics")
+def test_detail_reads_only_the_members_tickets(member, other_member):
+    create_closed_draw([member] + [other_member] * 100)
+
+    assert count_ticket_reads(lambda: get_draw_detail(WEEK.id, member.id)) < 10
