@@ -16,11 +16,6 @@ from tests.support.concurrency import run_simultaneously
 from tests.support.queries import count_rows
 
 
-@pytest.fixture(autouse=True)
-def freeze_clock(set_korea_time):
-    set_korea_time("2027-01-05 12:00")
-
-
 def test_posts_of_one_day_grant_two_two_one_zero(member):
     assert [grant_post_tickets(member.id, uuid4()) for _ in range(4)] == [2, 2, 1, 0]
 
