@@ -51,11 +51,11 @@ def fetch_and_settle(week: DrawWeek) -> None:
 
 
 def _is_fetch_due(draw: Draw) -> bool:
-    now = get_utc_now()
-    has_recent_attempt = (
-        draw.last_fetch_at is not None and now - draw.last_fetch_at < RETRY_INTERVAL
-    )
-    return now >= get_result_time(draw.week) and not has_recent_attempt
+    due_at = get_result_time(draw.week)
+    # An operator's attempt before the lottery does not postpone the first scheduled one.
+    if draw.last_fetch_at is not None and draw.last_fetch_at >= due_at:
+        due_at = draw.last_fetch_at + RETRY_INTERVAL
+    return get_utc_now() >= due_at
 
 
 def _record_fetch_failure(week: DrawWeek, reason: str) -> None:

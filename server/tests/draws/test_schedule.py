@@ -41,6 +41,18 @@ def test_unavailable_result_is_retried_hourly(advance_draws_at, failing_fetch_re
     assert call_counts == [1, 1, 2]
 
 
+def test_early_operator_retry_does_not_postpone_the_first_fetch(
+    advance_draws_at, moderator_client, failing_fetch_result
+):
+    create_closed_draw()
+    advance_draws_at("2027-01-09 20:40")
+    moderator_client.post(f"{DRAW_PATH}/fetch")
+
+    advance_draws_at("2027-01-09 20:45")
+
+    assert failing_fetch_result.call_count == 2
+
+
 def test_draw_stays_closed_until_the_result_arrives(
     advance_draws_at, visitor_client, failing_fetch_result
 ):
