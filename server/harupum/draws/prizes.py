@@ -11,7 +11,7 @@ from harupum.core.extensions import db
 from harupum.core.korea_time import get_utc_now
 from harupum.core.pagination import Page, fetch_page
 from harupum.draws.models import DrawWinner
-from harupum.draws.vouchers import assign_vouchers, lock_stock
+from harupum.draws.vouchers import assign_late_vouchers, lock_stock
 
 
 def list_prizes(
@@ -50,7 +50,7 @@ def delete_member_prizes(member_id: UUID) -> None:
             winner.voucher = None
     db.session.flush()
     for prize in {winner.draw.prize for winner in winners}:
-        assign_vouchers(prize)
+        assign_late_vouchers(prize)
 
 
 def _select_prizes(member_id: UUID) -> Select[DrawWinner]:

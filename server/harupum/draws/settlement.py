@@ -35,6 +35,7 @@ def settle_draw(
     draw.last_fetch_error = None
     winning_indices = compute_winning_indices(result, draw.ticket_count or 0, draw.prize_count)
     draw.winners = _create_winners(week_id, winning_indices)
+    # Account deletion locks the stock before the member's row. The same order avoids a deadlock.
     assign_vouchers(draw.prize)
     _announce_result(draw)
 

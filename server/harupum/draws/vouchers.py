@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from harupum.core.extensions import db
 from harupum.draws.models import Draw, DrawWinner, Voucher
+from harupum.notifications.service import notify_voucher_ready
 
 _IS_IN_STOCK = ~exists().where(DrawWinner.voucher_id == Voucher.id)
 _IS_WAITING = DrawWinner.user_id.is_not(None) & DrawWinner.voucher_id.is_(None)
@@ -47,7 +48,7 @@ def add_to_stock(prize: str, codes: list[str]) -> int:
     added_ids = db.session.scalars(
         insert(Voucher).on_conflict_do_nothing().returning(Voucher.id), rows
     ).all()
-    assign_vouchers(prize)
+    assign_late_vouchers(prize)
     return len(added_ids)
 
 
@@ -60,8 +61,8 @@ def clear_stock(prize: str) -> int:
     return len(deleted_ids)
 
 
-def assign_vouchers(prize: str) -> None:
-    """Give the oldest vouchers of `prize` to the winners who have waited longest."""
+def assign_vouchers(prize: str) -> list[DrawWinner]:
+    """Give the oldest vouchers of `prize` to the longest-waiting winners, and return those."""
     lock_stock()
     winners = db.session.scalars(
         select(DrawWinner)
@@ -78,6 +79,15 @@ def assign_vouchers(prize: str) -> None:
     for winner, voucher in zip(winners, vouchers, strict=False):
         winner.voucher = voucher
     db.session.flush()
+    return [winner for winner in winners if winner.voucher_id]
+
+
+def assign_late_vouchers(prize: str) -> None:
+    """Assign vouchers that entered the stock after settlement, and notify their winners."""
+    winners = assign_vouchers(prize)
+    recipients = {(winner.week_id, winner.user_id) for winner in winners if winner.user_id}
+    for week_id, winner_id in recipients:
+        notify_voucher_ready(week_id=week_id, winner_id=winner_id)
 
 
 def list_stocks(unsettled_draws: list[Draw]) -> list[VoucherStock]:

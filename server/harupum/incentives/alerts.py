@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, func, or_, select
 
+from harupum.accounts.models import User
 from harupum.core.extensions import db
 from harupum.core.korea_time import get_korea_day_start
 from harupum.incentives.models import IncentiveNotice, NoticeStatus
@@ -42,7 +43,7 @@ def send_alert(notice: IncentiveNotice) -> None:
             "amount_won": notice.amount_won,
             "valid_date": notice.valid_date.isoformat(),
         },
-        _select_matching_member_ids(notice.region, notice.amount_won),
+        User.id.in_(_select_matching_member_ids(notice.region, notice.amount_won)),
         event_key=_get_event_key(notice),
         expires_at=get_korea_day_start(notice.valid_date + timedelta(days=1)),
     )

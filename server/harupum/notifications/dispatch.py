@@ -1,12 +1,13 @@
 """Stores a notification for its recipients and announces it to their sockets."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, literal, update
+from sqlalchemy import ColumnElement, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from harupum.accounts.models import User, UserStatus
 from harupum.accounts.sessions import get_member_room
 from harupum.core.extensions import db, socketio
 from harupum.core.korea_time import get_utc_now
@@ -19,13 +20,13 @@ ROOMS_PER_REDIS_MESSAGE = 1000
 def send_notification(
     notification_type: NotificationType,
     details: Mapping[str, object],
-    recipient_ids: Select[UUID],
+    is_recipient: ColumnElement[bool],
     *,
     event_key: str | None = None,
     actor_id: UUID | None = None,
     expires_at: datetime | None = None,
 ) -> int:
-    """Notify the distinct members that `recipient_ids` selects, and return their count.
+    """Notify the members who meet `is_recipient`, a condition on `User`, and return their count.
 
     A repeat with the same `event_key` notifies no one.
     """
@@ -43,15 +44,8 @@ def send_notification(
     )
     if notification_id is None:
         return 0
-    member_ids = db.session.scalars(
-        insert(NotificationRecipient)
-        .from_select(
-            ["user_id", "notification_id"], recipient_ids.add_columns(literal(notification_id))
-        )
-        .returning(NotificationRecipient.user_id)
-    ).all()
-    run_after_commit(lambda: _emit_new_notification(notification_id, member_ids))
-    return len(member_ids)
+    run_after_commit(lambda: _emit_new_notification(notification_id))
+    return _insert_recipients(notification_id, is_recipient)
 
 
 def expire_notification(event_key: str) -> None:
@@ -63,10 +57,30 @@ def expire_notification(event_key: str) -> None:
     )
 
 
-def _emit_new_notification(notification_id: UUID, member_ids: Sequence[UUID]) -> None:
+def _insert_recipients(notification_id: UUID, is_recipient: ColumnElement[bool]) -> int:
+    recipients = (
+        select(User.id, literal(notification_id))
+        .where(User.status != UserStatus.DELETED, is_recipient)
+        # Waits for an account deletion in progress, after which `status` is checked again.
+        .with_for_update(read=True, key_share=True)
+    )
+    result = db.session.connection().execute(
+        insert(NotificationRecipient).from_select(["user_id", "notification_id"], recipients),
+        execution_options={"preserve_rowcount": True},
+    )
+    return result.rowcount
+
+
+def _emit_new_notification(notification_id: UUID) -> None:
+    """Read the recipients in batches, so that memory use does not depend on their count."""
     payload = {"notificationId": str(notification_id)}
-    for start_index in range(0, len(member_ids), ROOMS_PER_REDIS_MESSAGE):
-        batch = member_ids[start_index : start_index + ROOMS_PER_REDIS_MESSAGE]
-        rooms = [get_member_room(member_id) for member_id in batch]
-        # python-socketio accepts a list of rooms; the type stubs omit it.
-        socketio.emit("notification:new", payload, to=rooms)  # type: ignore[arg-type]
+    statement = (
+        select(NotificationRecipient.user_id)
+        .filter_by(notification_id=notification_id)
+        .execution_options(yield_per=ROOMS_PER_REDIS_MESSAGE)
+    )
+    with db.engine.connect() as connection, connection.scalars(statement) as member_ids:
+        for batch in member_ids.partitions():
+            rooms = [get_member_room(member_id) for member_id in batch]
+            # python-socketio accepts a list of rooms; the type stubs omit it.
+            socketio.emit("notification:new", payload, to=rooms)  # type: ignore[arg-type]

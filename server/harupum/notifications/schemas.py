@@ -33,6 +33,9 @@ class ModerationDetailsSchema(CamelCaseSchema):
 class DrawResultDetailsSchema(CamelCaseSchema):
     week_id = fields.String(required=True)
     is_winner = fields.Boolean(required=True)
+    is_late_voucher = fields.Boolean(
+        metadata={"description": "True if this announces a voucher assigned after settlement."}
+    )
 
 
 class NotificationSchema(CamelCaseSchema):

@@ -2,6 +2,7 @@ import pytest
 
 from harupum.draws.vouchers import add_to_stock
 from tests.draws.builders import DRAW_PATH, PRIZE, WEEK, create_settled_draw
+from tests.notifications.helpers import get_inbox
 
 VOUCHER_CODE = "9900-1111-2222"
 
@@ -87,6 +88,27 @@ def test_waiting_winner_gets_a_voucher_when_it_is_added(member, member_client, m
     moderator_client.post("/vouchers", json={"codes": [VOUCHER_CODE]})
 
     assert claim_prize(member_client).json["voucherCode"] == VOUCHER_CODE
+
+
+def test_late_vouchers_notify_their_winner_once(member, member_client, set_korea_time):
+    create_settled_draw([member] * 2, prize_count=2)
+    set_korea_time("2027-01-11 09:00")
+
+    add_to_stock(PRIZE, [VOUCHER_CODE, "9900-3333-4444"])
+
+    assert [item["drawResult"] for item in get_inbox(member_client)] == [
+        {"weekId": WEEK.id, "isWinner": True, "isLateVoucher": True},
+        {"weekId": WEEK.id, "isWinner": True},
+    ]
+
+
+def test_winner_who_still_waits_is_not_notified_again(member, other_member, member_client):
+    create_settled_draw([other_member])
+    create_settled_draw([member], week=WEEK.add_weeks(1))
+
+    add_to_stock(PRIZE, [VOUCHER_CODE])
+
+    assert len(get_inbox(member_client)) == 1
 
 
 def test_voucher_of_another_prize_is_not_assigned(member, member_client):

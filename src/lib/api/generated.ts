@@ -1414,6 +1414,8 @@ export type SuspensionInput = {
   targetType: 'post' | 'comment';
 };
 export type DrawResultDetails = {
+  /** True if this announces a voucher assigned after settlement. */
+  isLateVoucher?: boolean;
   isWinner: boolean;
   weekId: string;
 };
