@@ -28,6 +28,8 @@ export interface LocalNotification {
   id: string;
   title: string;
   body: string;
+  /** When the event happened, in epoch milliseconds. Android shows it, since delivery can be late. */
+  timestamp: number;
   /** The Android channel. `name` is shown in the system settings. */
   channel: { id: string; name: string };
   data: NotificationData;

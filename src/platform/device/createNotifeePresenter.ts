@@ -59,7 +59,7 @@ export function createNotifeePresenter(): NotificationPresenter {
     openSystemSettings: () =>
       Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings(),
 
-    async displayNotification({ id, title, body, channel, data }) {
+    async displayNotification({ id, title, body, timestamp, channel, data }) {
       // For an existing channel this only updates the name, which follows the app's language.
       const channelId = await notifee.createChannel({
         ...channel,
@@ -78,6 +78,7 @@ export function createNotifeePresenter(): NotificationPresenter {
           color: colors.primary,
           style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
           onlyAlertOnce: true,
+          timestamp,
           showTimestamp: true,
           // Without a press action, Android does not open the app.
           pressAction: { id: 'default' },

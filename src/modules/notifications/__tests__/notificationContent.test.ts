@@ -50,6 +50,13 @@ test.each([
     { weekId: '2027-W01', isWinner: false },
     { route: 'DrawDetail', weekId: '2027-W01' },
   ],
+  [
+    'Your voucher is ready',
+    'drawResult',
+    { weekId: '2027-W01', isWinner: true, isLateVoucher: true },
+    { route: 'DrawDetail', weekId: '2027-W01' },
+  ],
+  ['New notification', 'moderation', { outcome: 'futureOutcome' }, { route: 'Inbox' }],
   ['New notification', 'futureType', {}, { route: 'Inbox' }],
 ])('"%s" uses the %s channel and links to its screen', async (title, type, details, data) => {
   const notification = await getLocalNotification({ type, [type]: details });

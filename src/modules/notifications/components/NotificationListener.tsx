@@ -14,6 +14,7 @@ import { registerInstallation } from '../services/pushRegistration';
 /** The other server data that a message of each type makes stale. */
 const TAGS_BY_TYPE: Partial<Record<PushMessage['type'], ApiTag[]>> = {
   incentive: ['incentives'],
+  drawResult: ['draws'],
   moderation: ['accounts', 'posts', 'comments'],
 };
 

@@ -6,6 +6,8 @@ import type { BackgroundScheduler, PushGateway, PushListener, RealtimeClient } f
 import { deliverMessages } from './deliverMessages';
 import { createPushApi, type PushApi, type PushApiServices } from './pushApi';
 
+export const RETRY_DELAY_MS = 30_000;
+
 export interface ServerPushServices extends PushApiServices {
   realtime: RealtimeClient;
 }
@@ -38,6 +40,7 @@ export function createServerPushGateway(
   const runSerially = createSerialExecutor();
   let unsentToken: string | null = null;
   let unsubscribeTriggers: (() => void) | null = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** Serial, so that the socket, a resume and the background task never fetch the same message. */
   function runIfSignedIn(operation: (pushApi: PushApi) => Promise<unknown>): Promise<void> {
@@ -62,16 +65,26 @@ export function createServerPushGateway(
     await Promise.all([...listeners].map((listener) => listener(message)));
   };
 
+  async function deliverToListeners(): Promise<void> {
+    try {
+      await deliverPendingMessages(notifyListeners);
+    } catch (error) {
+      // A request can fail while the socket stays connected, and then no trigger follows.
+      clearTimeout(retryTimer);
+      if (listeners.size > 0) retryTimer = setTimeout(handleTrigger, RETRY_DELAY_MS);
+      throw error;
+    }
+  }
+
   function handleTrigger(): void {
-    // After a failure the messages stay pending on the server until the next trigger.
-    deliverPendingMessages(notifyListeners).catch(() => undefined);
+    deliverToListeners().catch(() => undefined);
   }
 
   return {
     async register(token) {
       unsentToken = token;
       unsubscribeTriggers ??= subscribeToTriggers(services.realtime, handleTrigger);
-      await Promise.all([scheduler.scheduleTask(), deliverPendingMessages(notifyListeners)]);
+      await Promise.all([scheduler.scheduleTask(), deliverToListeners()]);
     },
     async unregister() {
       unsentToken = null;
@@ -84,7 +97,10 @@ export function createServerPushGateway(
     },
     onReceive(listener) {
       listeners.add(listener);
-      return () => listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+        if (listeners.size === 0) clearTimeout(retryTimer);
+      };
     },
     deliverPendingMessages,
   };

@@ -3,7 +3,8 @@ import type { Translator } from '@/lib/i18n';
 import { formatKoreaTime } from '@/lib/korea-time';
 import { formatWon } from '@/lib/money';
 
-type MessageName = ModerationDetails['outcome'] | 'reply' | 'drawWon' | 'drawSettled' | 'unknown';
+type MessageName =
+  ModerationDetails['outcome'] | 'reply' | 'voucherReady' | 'drawWon' | 'drawSettled' | 'unknown';
 
 interface NotificationText {
   title: string;
@@ -31,15 +32,18 @@ export function describeNotification(
   }
 
   const messageName = getMessageName(notification);
-  return {
-    title: t(`notifications.messages.${messageName}.title`),
-    body: t(`notifications.messages.${messageName}.body`),
-  };
+  // The default covers a moderation outcome that the server added after this release.
+  const translatePart = (part: keyof NotificationText): string =>
+    t(`notifications.messages.${messageName}.${part}`, {
+      defaultValue: t(`notifications.messages.unknown.${part}`),
+    });
+  return { title: translatePart('title'), body: translatePart('body') };
 }
 
 function getMessageName({ reply, moderation, drawResult }: Notification): MessageName {
   if (reply) return 'reply';
   if (moderation) return moderation.outcome;
+  if (drawResult?.isLateVoucher) return 'voucherReady';
   if (drawResult) return drawResult.isWinner ? 'drawWon' : 'drawSettled';
   // A type that the server added after this release.
   return 'unknown';

@@ -19,6 +19,7 @@ export async function displayMessage(
   await presenter.displayNotification({
     id: message.id,
     ...describeNotification(message, translator),
+    timestamp: Date.parse(message.createdAt),
     channel: { id: message.type, name: channelName },
     data: getNotificationLink(message),
   });

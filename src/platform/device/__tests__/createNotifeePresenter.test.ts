@@ -8,6 +8,7 @@ const NOTIFICATION = {
   id: 'notification-1',
   title: '50,000 won incentive',
   body: 'Icheon',
+  timestamp: Date.parse('2027-01-05T12:00:00+09:00'),
   channel: { id: 'incentive', name: 'Incentive alerts' },
   data: { route: 'Inbox' },
 };
@@ -31,6 +32,14 @@ test('a notification is displayed on its channel with an action that opens the a
   expect(notifee.createChannel.mock.lastCall).toMatchObject([NOTIFICATION.channel]);
   expect(notifee.displayNotification.mock.lastCall).toMatchObject([
     { id: NOTIFICATION.id, android: { channelId: 'incentive', pressAction: { id: 'default' } } },
+  ]);
+});
+
+test('a late notification shows the time of its event', async () => {
+  await createNotifeePresenter().displayNotification(NOTIFICATION);
+
+  expect(notifee.displayNotification.mock.lastCall).toMatchObject([
+    { android: { timestamp: NOTIFICATION.timestamp, showTimestamp: true } },
   ]);
 });
 

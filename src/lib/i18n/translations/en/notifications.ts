@@ -20,6 +20,7 @@ export const notifications = {
     },
     suspensionLifted: { title: 'Your suspension was lifted', body: 'You can write again.' },
     drawWon: { title: 'You won the weekly draw!', body: 'Open it to claim your prize.' },
+    voucherReady: { title: 'Your voucher is ready', body: 'Open it to see the code.' },
     drawSettled: {
       title: 'The weekly draw result is in',
       body: 'See the numbers and the winners.',

@@ -22,6 +22,7 @@ export const notifications: typeof english = {
     },
     suspensionLifted: { title: '이용 정지가 풀렸어요', body: '이제 다시 글을 쓸 수 있어요.' },
     drawWon: { title: '주간 추첨에 당첨됐어요!', body: '눌러서 경품을 받아 가세요.' },
+    voucherReady: { title: '당첨 쿠폰이 준비됐어요', body: '눌러서 쿠폰 번호를 확인해 보세요.' },
     drawSettled: {
       title: '주간 추첨 결과가 나왔어요',
       body: '추첨 번호와 당첨자를 확인해 보세요.',
