@@ -62,14 +62,18 @@ describe('voucher codes', () => {
     expect(schema.parse({ codes }).codes).toEqual(['AB12-3456', '1234 5678 9012']);
   });
 
-  test.each(['쿠폰번호', '123', 'AB12-3456\t2027-03-01', 'AB12-3456,5000', 'AB12-3456 CD12-3456'])(
-    'names the unusable line "%s"',
-    (line) => {
-      expect(schema.safeParse({ codes: `ZZ12-3456\n${line}` }).error.issues[0].message).toContain(
-        line,
-      );
-    },
-  );
+  test.each([
+    '쿠폰번호',
+    'Voucher code',
+    '123',
+    'AB12-3456\t2027-03-01',
+    'AB12-3456,5000',
+    'AB12-3456 CD12-3456',
+  ])('names the unusable line "%s"', (line) => {
+    expect(schema.safeParse({ codes: `ZZ12-3456\n${line}` }).error.issues[0].message).toContain(
+      line,
+    );
+  });
 
   test('refuses blank text', () => {
     expect(listInvalidFields(schema, { codes: ' \n' })).toEqual(['codes']);

@@ -1,6 +1,8 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApiError } from '../../../../dev/fake-api/responses';
+import { createNetworkError } from '../../../../tests/support/createTestDevice';
+import { confirmDialog, pressButton, pressTestId } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 
 async function openManageDraws(arrange) {
@@ -23,15 +25,11 @@ function addClosedDraw(data) {
   });
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function submitForm(textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) {
     fireEvent.changeText(await screen.findByLabelText(label), text);
   }
-  await userEvent.press(screen.getByTestId('operator-form-submit'));
+  await pressTestId('operator-form-submit');
 }
 
 test('a shortage of vouchers is shown', async () => {
@@ -74,7 +72,7 @@ test('pasted codes are added to the stock', async () => {
 test('pasted codes survive a failed save', async () => {
   const app = await openManageDraws();
   await pressButton('Add voucher codes');
-  await app.setOnline(false);
+  app.intercept = () => Promise.reject(createNetworkError());
 
   await submitForm({ 'Voucher codes': 'AAAA-1111' });
 
@@ -82,13 +80,23 @@ test('pasted codes survive a failed save', async () => {
   expect(screen.getByDisplayValue('AAAA-1111')).toBeVisible();
 });
 
+test('a form cannot be submitted while offline', async () => {
+  const app = await openManageDraws();
+  await pressButton('Change prize');
+
+  await app.setOnline(false);
+
+  expect(screen.getByText('Saving needs a connection.')).toBeVisible();
+  expect(screen.getByTestId('operator-form-submit')).toBeDisabled();
+});
+
 test('the stock is cleared after a confirmation', async () => {
   await openManageDraws();
   await pressButton('Clear stock');
 
-  await userEvent.press(await screen.findByTestId('confirm-dialog-confirm'));
+  await confirmDialog();
 
-  await waitFor(() => expect(screen.queryByText('4')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Clear stock' })).toBeNull());
 });
 
 test('a retry that finds no result says so', async () => {
@@ -105,7 +113,7 @@ test('an entered result is not sent if its confirmation is cancelled', async () 
   await pressButton('Enter result');
   await submitForm({ 'Six winning numbers': '1 2 3 4 5 6', 'Bonus number': '7' });
 
-  await userEvent.press(await screen.findByTestId('confirm-dialog-cancel'));
+  await pressTestId('confirm-dialog-cancel');
 
   expect(app.requests.filter(({ route }) => route.endsWith('/result'))).toEqual([]);
 });

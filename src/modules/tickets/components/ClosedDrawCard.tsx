@@ -41,7 +41,7 @@ export function ClosedDrawCard({ draw }: ClosedDrawCardProps): ReactNode {
           title={t('tickets.manage.fetchFailed', {
             time: formatKoreaTime(lastFetchAt, 'monthDayTime', language),
           })}
-          message={lastFetchError}
+          message={`${t('tickets.manage.fetchFailedHint')}\n(${lastFetchError})`}
         />
       ) : (
         <Notice message={t('tickets.manage.notFetched')} />

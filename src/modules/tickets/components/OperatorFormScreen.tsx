@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button, DetailScreen, Notice } from '@/components/ui';
+import { useIsOnline } from '@/lib/app-status';
 import { useTranslation } from '@/lib/i18n';
 
 interface OperatorFormScreenProps {
@@ -19,7 +20,8 @@ export function OperatorFormScreen({
   onSubmit,
   children,
 }: OperatorFormScreenProps): ReactNode {
-  const { describeError } = useTranslation();
+  const { t, describeError } = useTranslation();
+  const isOnline = useIsOnline();
 
   return (
     <DetailScreen
@@ -27,13 +29,15 @@ export function OperatorFormScreen({
       title={title}
       footer={
         <>
-          {mutation.error !== undefined && (
+          {!isOnline && <Notice tone="warning" message={t('tickets.manage.offline')} />}
+          {isOnline && mutation.error !== undefined && (
             <Notice tone="error" message={describeError(mutation.error)} />
           )}
           <Button
             size="large"
             label={submitLabel}
             loading={mutation.isLoading}
+            disabled={!isOnline}
             onPress={onSubmit}
             testID="operator-form-submit"
           />

@@ -13,6 +13,7 @@ const MAX_VOUCHER_CODE_LENGTH = 64;
 const VOUCHER_CODE = /^(?:[a-z\d][ _-]*){4,}$/i;
 // A space separates the short groups of one code, so two long parts are two codes.
 const SEVERAL_VOUCHER_CODES = /\S{8} +\S{8}/;
+const COLUMN_HEADER = /^\D*(code|coupon|number|serial|voucher)\D*$/i;
 
 /** A schema whose every input is the string of a text field. */
 type FormSchema<Output> = z.ZodType<Output, Record<keyof Output, string>>;
@@ -86,7 +87,8 @@ function isVoucherCode(code: string): boolean {
   return (
     code.length <= MAX_VOUCHER_CODE_LENGTH &&
     VOUCHER_CODE.test(code) &&
-    !SEVERAL_VOUCHER_CODES.test(code)
+    !SEVERAL_VOUCHER_CODES.test(code) &&
+    !COLUMN_HEADER.test(code)
   );
 }
 

@@ -114,6 +114,8 @@ export const tickets = {
     closedDraws: 'Awaiting a result',
     notFetched: 'The result is fetched from 20:45 on Saturday, and hourly until it arrives.',
     fetchFailed: 'Fetch failed at %{time}',
+    fetchFailedHint: 'It is retried every hour. You can also enter the official result yourself.',
+    offline: 'Saving needs a connection.',
     retryFetch: 'Fetch again',
     stillUnavailable: 'The result is still unavailable.',
     settled: 'The draw is settled.',

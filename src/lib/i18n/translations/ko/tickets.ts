@@ -115,6 +115,8 @@ export const tickets: typeof english = {
     closedDraws: '결과를 기다리는 추첨',
     notFetched: '토요일 20:45부터 결과가 나올 때까지 한 시간마다 가져와요.',
     fetchFailed: '%{time} 가져오기 실패',
+    fetchFailedHint: '한 시간마다 다시 시도해요. 공식 결과를 직접 입력할 수도 있어요.',
+    offline: '저장하려면 인터넷 연결이 필요해요.',
     retryFetch: '다시 가져오기',
     stillUnavailable: '아직 결과를 가져올 수 없어요.',
     settled: '추첨을 마쳤어요.',
