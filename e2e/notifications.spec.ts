@@ -1,6 +1,9 @@
 import { en } from '../src/lib/i18n/translations/en';
 import { ko } from '../src/lib/i18n/translations/ko';
+import { waitForImminentRollover } from '../tests/support/rollover';
 import { expect, saveScreenshot, test } from './support/fixtures';
+
+test.beforeEach(waitForImminentRollover);
 
 const SITE = '여주 가남 물류센터 심야 상하차';
 const GYEONGGI = '41000';

@@ -1,4 +1,7 @@
+import { waitForImminentRollover } from '../tests/support/rollover';
 import { expect, saveScreenshot, test } from './support/fixtures';
+
+test.beforeEach(waitForImminentRollover);
 
 for (const [language, width] of [
   ['ko', 360],

@@ -10,8 +10,8 @@ import {
   setUpAppState,
 } from '@/modules/notifications/__tests__/helpers';
 
-import { pressButton } from '../support/community';
 import { createNetworkError } from '../support/createTestDevice';
+import { pressButton } from '../support/interactions';
 import { selectPickerOption } from '../support/picker';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/setUpTestServer';

@@ -2,9 +2,12 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createFakeNotice } from '../../../../dev/fake-api/notifications';
 import { FakeApiError } from '../../../../dev/fake-api/responses';
-import { pressButton } from '../../../../tests/support/community';
+import { pressButton } from '../../../../tests/support/interactions';
 import { selectPickerOption } from '../../../../tests/support/picker';
 import { renderApp } from '../../../../tests/support/renderApp';
+import { waitForImminentRollover } from '../../../../tests/support/rollover';
+
+beforeEach(waitForImminentRollover);
 
 const SITE = 'Gangnam night shift';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { FakeApiError } from '../../../../dev/fake-api/responses';
-import { pressButton } from '../../../../tests/support/community';
+import { pressButton } from '../../../../tests/support/interactions';
 import { selectPickerOption } from '../../../../tests/support/picker';
 import { renderApp } from '../../../../tests/support/renderApp';
 import { grantPermission, setUpAppState } from './helpers';

@@ -3,8 +3,11 @@ import * as Clipboard from 'expo-clipboard';
 
 import { createNetworkError } from '../../../../tests/support/createTestDevice';
 import { renderApp } from '../../../../tests/support/renderApp';
+import { waitForImminentRollover } from '../../../../tests/support/rollover';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
+beforeEach(waitForImminentRollover);
 
 const PRIZE = {
   id: 'prize-1',
