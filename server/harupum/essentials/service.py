@@ -1,4 +1,3 @@
-from urllib.parse import urlsplit
 from uuid import UUID
 
 from sqlalchemy import delete, func, select, text
@@ -40,7 +39,7 @@ def create_item(
     item = EssentialItem(
         category=category,
         name=name,
-        affiliate_url=_lowercase_scheme(affiliate_url),
+        affiliate_url=affiliate_url,
         image_file_name=_claim_upload(moderator, image_id),
         sort_order=_get_next_sort_order(category),
     )
@@ -61,7 +60,7 @@ def update_item(
     _lock_items()
     item = _get_item(item_id)
     item.name = name
-    item.affiliate_url = _lowercase_scheme(affiliate_url)
+    item.affiliate_url = affiliate_url
     if category is not item.category:
         item.sort_order = _get_next_sort_order(category)
         item.category = category
@@ -115,11 +114,6 @@ def _get_next_sort_order(category: EssentialCategory) -> int:
         select(func.max(EssentialItem.sort_order)).where(EssentialItem.category == category)
     )
     return 0 if last_sort_order is None else last_sort_order + 1
-
-
-def _lowercase_scheme(url: str) -> str:
-    """Android finds no browser for a URL that begins with `Https`."""
-    return urlsplit(url).geturl()
 
 
 def _claim_upload(moderator: User, image_id: UUID) -> str:

@@ -49,9 +49,19 @@ def test_image_survives_purge_of_unattached_uploads(moderator_client, visitor_cl
 
 
 @pytest.mark.parametrize(
-    "url", ["http://example.com", "javascript:alert(1)", "example.com", "https://", "https://[a]"]
+    "url",
+    [
+        "http://example.com",
+        "javascript:alert(1)",
+        "example.com",
+        "https://",
+        "https://[a]",
+        "https://[1:2]",
+        "https://shop\uff0fitem.example.com",
+        "https://shop.example.com@example.org",
+    ],
 )
-def test_refuses_link_that_is_not_https(moderator_client, url):
+def test_refuses_invalid_link(moderator_client, url):
     response = send_item(moderator_client, affiliateUrl=url)
 
     assert (response.status_code, list(response.json["details"])) == (422, ["affiliateUrl"])
