@@ -44,7 +44,11 @@ function createSampleData(now: string): FakeModerationData {
         isAuthorSuspended: false,
         reasonCounts: [{ reason: 'spam', count: 3 }],
         reportedTexts: [
-          { title: '하루 50만 원 보장', body: '통장만 빌려주면 당일 입금해 드립니다.' },
+          {
+            title: '하루 50만 원 보장',
+            body: '통장만 빌려주면 당일 입금해 드립니다.',
+            siteName: null,
+          },
         ],
       },
     ],

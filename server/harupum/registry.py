@@ -6,6 +6,7 @@ import harupum.community.sockets  # noqa: F401
 from harupum.account_deletion import routes as account_deletion_routes
 from harupum.accounts import routes as account_routes
 from harupum.accounts.commands import commands as account_commands
+from harupum.announcements import routes as announcement_routes
 from harupum.community import tasks as community_tasks
 from harupum.community.routes import comments, images, posts, site_merges
 from harupum.core import routes as core_routes
@@ -41,6 +42,7 @@ BLUEPRINTS = [
     job_routes.blueprint,
     incentive_routes.blueprint,
     essential_routes.blueprint,
+    announcement_routes.blueprint,
     reports.blueprint,
     blocks.blueprint,
     moderation.blueprint,

@@ -3,6 +3,7 @@
 from sqlalchemy import select
 
 from dev.seed.accounts import create_sample_members, create_test_logins
+from dev.seed.announcements import seed_announcements
 from dev.seed.community import seed_community
 from dev.seed.draws import seed_draws
 from dev.seed.essentials import seed_essentials
@@ -26,5 +27,6 @@ def seed_empty_database(*, has_sample_content: bool) -> None:
         seed_incentives(members)
         seed_notifications(members)
         seed_essentials(members)
+        seed_announcements()
         seed_moderation(members)
     db.session.commit()

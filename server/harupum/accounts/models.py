@@ -63,4 +63,6 @@ class Block(Base):
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     blocked_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    # As it was at the time of the block, so that the blocker does not learn a later one.
+    blocked_nickname: Mapped[str] = mapped_column(server_default="")
     created_at: Mapped[CreatedAt]

@@ -28,6 +28,7 @@ class Target:
     hidden_reason: HiddenReason | None
     title: str | None
     body: str
+    site_name: str | None
 
 
 def lock_target(target_type: TargetType, target_id: UUID) -> Target:
@@ -81,4 +82,5 @@ def _create_target(content: Post | Comment) -> Target:
         hidden_reason=content.hidden_reason,
         title=content.title if isinstance(content, Post) else None,
         body=content.body,
+        site_name=content.site_name if isinstance(content, Post) else None,
     )

@@ -1,5 +1,6 @@
 """State changes that reports and moderator decisions share. Each needs a locked target."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, select, update
@@ -22,12 +23,25 @@ _RESTORED_OUTCOMES = {
 }
 
 
+def find_case(target: Target) -> ModerationCase | None:
+    return db.session.scalar(select(ModerationCase).where(ModerationCase.target_id == target.id))
+
+
 def get_or_create_case(target: Target) -> ModerationCase:
-    case = db.session.scalar(select(ModerationCase).where(ModerationCase.target_id == target.id))
+    case = find_case(target)
     if case is None:
-        case = ModerationCase(target_id=target.id, author_id=target.author.id)
+        case = ModerationCase(target_id=target.id, author_id=target.author.id, note="")
         db.session.add(case)
     return case
+
+
+def defer_case(case: ModerationCase, period: timedelta) -> None:
+    """Queue the case for a decision within `period`. A repeat does not extend the deadline."""
+    now = get_utc_now()
+    if case.status is CaseStatus.UPHELD:
+        case.status = CaseStatus.OPEN
+        case.queued_at = now
+    case.decision_due_at = case.decision_due_at or now + period
 
 
 def uphold_case(case: ModerationCase) -> None:
@@ -61,5 +75,5 @@ def _resolve_reports(target_id: UUID) -> None:
     db.session.execute(
         update(Report)
         .where(Report.target_id == target_id, ~Report.resolved)
-        .values(resolved=True, reported_title=None, reported_body="")
+        .values(resolved=True, reported_title=None, reported_body="", reported_site_name=None)
     )

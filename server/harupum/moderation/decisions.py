@@ -11,7 +11,6 @@ from harupum.community.models import ContentStatus, HiddenReason, TargetType
 from harupum.community.targets import Target, hide_target, lock_target
 from harupum.core.errors import ApiError
 from harupum.core.extensions import db
-from harupum.core.korea_time import get_utc_now
 from harupum.moderation import cases
 from harupum.moderation.models import CaseStatus, Report
 
@@ -34,21 +33,23 @@ def hide_content(
     target = lock_target(target_type, target_id)
     cases.hide_and_notify_author(target, reason)
     case = cases.get_or_create_case(target)
-    case.note = note
+    case.note = note or case.note
     if reason is HiddenReason.TAKEDOWN:
-        case.status = CaseStatus.OPEN
-        case.decision_due_at = case.decision_due_at or get_utc_now() + TAKEDOWN_DECISION_PERIOD
+        cases.defer_case(case, TAKEDOWN_DECISION_PERIOD)
     else:
         cases.uphold_case(case)
     _record_decision(moderator, f"hide_{target_type}", target, reason=reason, note=note)
 
 
 def keep_content_hidden(moderator: User, target_type: TargetType, target_id: UUID) -> None:
-    """Make an automatic hiding or a takedown final."""
+    """Make an automatic hiding or a takedown final. A repeat has no effect."""
     target = _lock_hidden_target(target_type, target_id)
+    case = cases.get_or_create_case(target)
+    if case.status is CaseStatus.UPHELD:
+        return
     if target.hidden_reason is HiddenReason.REPORTS:
         hide_target(target, _get_most_reported_reason(target))
-    cases.uphold_case(cases.get_or_create_case(target))
+    cases.uphold_case(case)
     _record_decision(moderator, f"keep_{target_type}_hidden", target)
 
 
@@ -60,10 +61,12 @@ def restore_content(moderator: User, target_type: TargetType, target_id: UUID) -
 
 
 def dismiss_reports(moderator: User, target_type: TargetType, target_id: UUID) -> None:
-    """Close the case of visible or deleted content without changing the content."""
+    """Close the case of visible or deleted content, which stays as it is."""
     target = lock_target(target_type, target_id)
     if target.status is ContentStatus.HIDDEN:
         raise ContentStateChangedError(target)
+    if cases.find_case(target) is None:
+        return
     cases.close_case(target)
     _record_decision(moderator, "dismiss_reports", target)
 

@@ -44,6 +44,7 @@ class Report(Base):
     # The text at the time of the report. Resolving the report erases it.
     reported_title: Mapped[str | None]
     reported_body: Mapped[str] = mapped_column(default="")
+    reported_site_name: Mapped[str | None]
     created_at: Mapped[CreatedAt]
 
 

@@ -19,6 +19,7 @@ from harupum.moderation.models import CaseStatus, ModerationCase, Report
 class ContentText:
     title: str | None
     body: str
+    site_name: str | None
 
 
 def list_cases(status: CaseStatus, cursor: str | None, limit: int) -> Page[dict[str, Any]]:
@@ -57,7 +58,10 @@ def _describe_case(
     case: ModerationCase, target: Target, reports: Sequence[Report]
 ) -> dict[str, Any]:
     reason_counts = Counter(report.reason for report in reports).most_common()
-    texts = (ContentText(report.reported_title, report.reported_body) for report in reports)
+    texts = (
+        ContentText(report.reported_title, report.reported_body, report.reported_site_name)
+        for report in reports
+    )
     distinct_texts = list(dict.fromkeys(texts))
     description: dict[str, Any] = {
         "id": case.id,
@@ -75,7 +79,7 @@ def _describe_case(
         "reason_counts": [{"reason": reason, "count": count} for reason, count in reason_counts],
         "reported_texts": distinct_texts,
     }
-    current_text = ContentText(target.title, target.body)
+    current_text = ContentText(target.title, target.body, target.site_name)
     if target.status is not ContentStatus.DELETED and distinct_texts[-1:] != [current_text]:
         description["current_text"] = current_text
     return description

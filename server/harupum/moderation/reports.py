@@ -9,12 +9,12 @@ from harupum.accounts.models import User
 from harupum.accounts.service import lock_member
 from harupum.community.models import ContentStatus, HiddenReason, TargetType
 from harupum.community.targets import Target, lock_target
-from harupum.core.errors import ApiError
+from harupum.core.errors import ApiError, NotFoundError
 from harupum.core.extensions import db
 from harupum.core.operator_mail import mail_operator
 from harupum.moderation.cases import get_or_create_case, hide_and_notify_author
 from harupum.moderation.models import Report, ReportReason
-from harupum.moderation.target_checks import require_other_author, require_undeleted_target
+from harupum.moderation.target_checks import require_other_author
 
 AUTO_HIDE_REPORT_COUNT = 5
 
@@ -25,13 +25,14 @@ def report_content(
     """Store a report. The target's row lock makes simultaneous reports hide it exactly once."""
     lock_member(reporter.id)
     target = lock_target(target_type, target_id)
-    require_undeleted_target(target)
+    if target.status is ContentStatus.DELETED:
+        raise NotFoundError(f"The {target_type} {target_id} has been deleted.")
     require_other_author(reporter, target.author)
 
     report = _insert_report(reporter, target, reason)
     if not report.resolved:
         get_or_create_case(target)
-        if _count_unresolved_reports(target) >= AUTO_HIDE_REPORT_COUNT:
+        if _count_current_reporters(target) >= AUTO_HIDE_REPORT_COUNT:
             _hide_automatically(target)
     return report
 
@@ -46,6 +47,7 @@ def _insert_report(reporter: User, target: Target, reason: ReportReason) -> Repo
     else:
         report.reported_title = target.title
         report.reported_body = target.body
+        report.reported_site_name = target.site_name
     db.session.add(report)
     try:
         db.session.flush()
@@ -55,8 +57,11 @@ def _insert_report(reporter: User, target: Target, reason: ReportReason) -> Repo
     return report
 
 
-def _count_unresolved_reports(target: Target) -> int:
-    statement = select(func.count()).where(Report.target_id == target.id, ~Report.resolved)
+def _count_current_reporters(target: Target) -> int:
+    """Leave out deleted accounts, so that signing up again gives no one a second report."""
+    statement = select(func.count(Report.reporter_id)).where(
+        Report.target_id == target.id, ~Report.resolved
+    )
     return db.session.scalars(statement).one()
 
 

@@ -29,7 +29,7 @@ class BlockInputSchema(TargetInputSchema):
 
 class BlockSchema(CamelCaseSchema):
     id = fields.UUID(required=True)
-    nickname = fields.String(required=True)
+    nickname = fields.String(required=True, metadata={"description": "At the time of the block."})
     created_at = fields.DateTime(required=True)
 
 
@@ -45,6 +45,7 @@ class CaseQuerySchema(PageQuerySchema):
 class ContentTextSchema(CamelCaseSchema):
     title = fields.String(required=True, allow_none=True)
     body = fields.String(required=True)
+    site_name = fields.String(required=True, allow_none=True)
 
 
 class ReasonCountSchema(CamelCaseSchema):

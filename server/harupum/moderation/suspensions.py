@@ -15,6 +15,7 @@ from harupum.core.korea_time import get_utc_now
 from harupum.core.pagination import Page, fetch_page
 from harupum.moderation.models import Suspension, SuspensionDuration
 from harupum.moderation.target_checks import get_target, require_existing_author
+from harupum.moderation.user_locks import lock_users
 from harupum.notifications.models import ModerationOutcome
 from harupum.notifications.service import notify_moderation_outcome
 
@@ -35,7 +36,7 @@ def suspend_author(
     moderator: User, target_type: TargetType, target_id: UUID, duration: SuspensionDuration
 ) -> Row[*tuple[Any, ...]]:
     """Suspend the author of the target from now on, replacing any current suspension."""
-    author = _lock_user(get_target(target_type, target_id).author.id)
+    [author] = lock_users(get_target(target_type, target_id).author.id)
     require_existing_author(author)
     if author.is_moderator:
         raise ApiError(409, "author_is_moderator", "The author of targetId is a moderator.")
@@ -61,7 +62,7 @@ def lift_suspension(moderator: User, suspension_id: UUID) -> None:
     suspension = db.session.get(Suspension, suspension_id)
     if suspension is None:
         return
-    member = _lock_user(suspension.member_id)
+    [member] = lock_users(suspension.member_id)
     if not member.is_suspended:
         return
     accounts.lift_suspension(member)
@@ -80,10 +81,3 @@ def list_current_suspensions(cursor: str | None, limit: int) -> Page[Any]:
 def find_nicknames(suspension_ids: list[UUID]) -> dict[UUID, str | None]:
     rows = db.session.execute(_SELECT_SUSPENSIONS.where(Suspension.id.in_(suspension_ids)))
     return {row.id: row.nickname for row in rows}
-
-
-def _lock_user(user_id: UUID) -> User:
-    """Lock another member's row, so that a status change cannot undo their account deletion."""
-    return db.session.get_one(
-        User, user_id, with_for_update={"key_share": True}, populate_existing=True
-    )

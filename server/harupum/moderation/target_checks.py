@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from harupum.accounts.models import User, UserStatus
-from harupum.community.models import ContentStatus, TargetType
+from harupum.community.models import TargetType
 from harupum.community.targets import Target, find_targets
 from harupum.core.errors import ApiError, NotFoundError
 
@@ -14,11 +14,6 @@ def get_target(target_type: TargetType, target_id: UUID) -> Target:
     if target is None or target.target_type is not target_type:
         raise NotFoundError(f"No {target_type} has the id {target_id}.")
     return target
-
-
-def require_undeleted_target(target: Target) -> None:
-    if target.status is ContentStatus.DELETED:
-        raise NotFoundError(f"The {target.target_type} {target.id} has been deleted.")
 
 
 def require_other_author(caller: User, author: User) -> None:

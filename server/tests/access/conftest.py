@@ -1,5 +1,6 @@
 import pytest
 
+from tests.announcements.helpers import send_announcement
 from tests.draws.builders import WEEK, create_settled_draw
 from tests.essentials.helpers import create_item
 from tests.incentives.helpers import IncentiveNoticeFactory
@@ -68,6 +69,9 @@ class PathParameters(dict):
 
     def create_image_name(self):
         return create_item(self.moderator_client)["imageUrl"].rpartition("/")[2]
+
+    def create_announcement_id(self):
+        return send_announcement(self.moderator_client).json["id"]
 
     def create_block_id(self):
         post = create_post(self.create_client(UserFactory()))

@@ -96,6 +96,10 @@ ACCESS_BY_ROUTE = {
     "PUT /essentials/{item_id}": MODERATOR,
     "PUT /essentials/{item_id}/position": MODERATOR,
     "DELETE /essentials/{item_id}": MODERATOR,
+    # Announcements
+    "GET /announcements": PUBLIC,
+    "POST /announcements": MODERATOR,
+    "DELETE /announcements/{announcement_id}": MODERATOR,
     # Moderation
     "POST /reports": ACTIVE_MEMBER,
     "GET /blocks": ANY_MEMBER,

@@ -12,6 +12,7 @@ from tests.moderation.helpers import send_report
 
 # An identifier in a response must be listed here, which asserts that it identifies no user.
 SCHEMAS_WITH_OWN_ID = {
+    "Announcement",
     "AuditEntry",
     "Block",
     "Comment",

@@ -21,6 +21,7 @@ PACKAGE_ORDER = [
     "jobs",
     "incentives",
     "essentials",
+    "announcements",
     "moderation",
     "account_deletion",
 ]

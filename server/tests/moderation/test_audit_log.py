@@ -1,11 +1,12 @@
-from tests.moderation.helpers import list_items, send_decision, send_suspension
+from tests.moderation.helpers import list_items, send_decision, send_report, send_suspension
 
 
 def list_entries(client):
     return list_items(client, "/moderation/audit-log")
 
 
-def test_lists_every_action_newest_first(moderator_client, post):
+def test_lists_every_action_newest_first(other_member_client, moderator_client, post):
+    send_report(other_member_client, post)
     send_decision(moderator_client, "dismiss", post)
     send_decision(moderator_client, "hide", post, reason="takedown")
     send_decision(moderator_client, "keep-hidden", post)
@@ -36,6 +37,22 @@ def test_refused_action_leaves_no_entry(moderator_client, post):
     send_decision(moderator_client, "restore", post)
 
     assert list_entries(moderator_client) == []
+
+
+def test_repeated_dismissal_leaves_one_entry(other_member_client, moderator_client, post):
+    send_report(other_member_client, post)
+
+    for _ in range(2):
+        send_decision(moderator_client, "dismiss", post)
+
+    assert len(list_entries(moderator_client)) == 1
+
+
+def test_repeated_keep_hidden_leaves_one_entry(auto_hidden_post, moderator_client):
+    for _ in range(2):
+        send_decision(moderator_client, "keep-hidden", auto_hidden_post)
+
+    assert len(list_entries(moderator_client)) == 1
 
 
 def test_suspension_entry_names_member(member, moderator_client, post):

@@ -1,5 +1,14 @@
-from tests.moderation.helpers import list_items, send_block
+from functools import partial
+from itertools import permutations
+
+from harupum.account_deletion.service import delete_account
+from harupum.accounts.models import Block
+from harupum.core.extensions import db
+from tests.moderation.helpers import list_items, send_block, send_decision
 from tests.support.community import create_comment, create_post, list_ids
+from tests.support.concurrency import run_simultaneously, start_in_transaction, wait_until_blocked
+from tests.support.factories import UserFactory
+from tests.support.queries import count_rows
 
 
 def test_block_hides_all_posts_from_blocker_only(
@@ -26,6 +35,15 @@ def test_lists_nickname_without_user_id(member, other_member_client, post):
 
     assert [block["nickname"] for block in response.json["items"]] == [member.nickname]
     assert str(member.id) not in response.text
+
+
+def test_list_does_not_reveal_later_nickname(member_client, other_member_client, post):
+    send_block(other_member_client, post)
+
+    assert member_client.patch("/me", json={"nickname": "새이름"}).status_code == 200
+
+    [block] = list_items(other_member_client, "/blocks")
+    assert block["nickname"] == post["authorNickname"]
 
 
 def test_blocked_member_is_not_told(member_client, other_member_client, post):
@@ -78,3 +96,39 @@ def test_refuses_mismatched_target_type(other_member_client, post):
     body = {"targetType": "comment", "targetId": post["id"]}
 
     assert other_member_client.post("/blocks", json=body).status_code == 404
+
+
+def test_hidden_post_does_not_reveal_its_author(auto_hidden_post, other_member_client):
+    assert send_block(other_member_client, auto_hidden_post).status_code == 404
+
+
+def test_block_during_account_deletion_is_refused(member, other_member_client, post):
+    delete_account(member.id, delete_posts=False)
+    future = start_in_transaction(partial(send_block, other_member_client, post))
+    wait_until_blocked()
+
+    db.session.commit()
+
+    assert future.result().json["code"] == "author_deleted"
+    assert count_rows(Block) == 0
+
+
+def test_simultaneous_mutual_blocks_succeed(create_client):
+    members = UserFactory.create_batch(3)
+    posts = {member: create_post(create_client(member)) for member in members}
+
+    responses = run_simultaneously(
+        partial(send_block, create_client(blocker), posts[author])
+        for blocker, author in permutations(members, 2)
+    )
+
+    assert {response.status_code for response in responses} == {201}
+
+
+def test_comment_on_hidden_post_does_not_reveal_its_author(
+    member_client, other_member_client, moderator_client, post
+):
+    comment = create_comment(member_client, post)
+    send_decision(moderator_client, "hide", post, reason="takedown")
+
+    assert send_block(other_member_client, comment).status_code == 404

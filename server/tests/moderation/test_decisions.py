@@ -12,7 +12,7 @@ from tests.moderation.helpers import (
     send_report,
     send_reports,
 )
-from tests.support.community import create_comment, list_ids
+from tests.support.community import create_comment, create_post, list_ids
 from tests.support.queries import count_rows
 
 TAKEDOWN_TIME = datetime(2099, 1, 8, tzinfo=UTC)
@@ -125,6 +125,26 @@ def test_repeated_takedown_keeps_deadline(takedown_post, moderator_client, time_
 
     [case] = list_cases(moderator_client)
     assert datetime.fromisoformat(case["decisionDueAt"]) == TAKEDOWN_TIME + timedelta(days=30)
+
+
+def test_takedown_of_upheld_case_enters_queue_last(
+    member_client, other_member_client, moderator_client, post
+):
+    send_decision(moderator_client, "hide", post, reason="abuse")
+    other_post = create_post(member_client)
+    send_report(other_member_client, other_post)
+
+    send_decision(moderator_client, "hide", post, reason="takedown")
+
+    target_ids = [case["targetId"] for case in list_cases(moderator_client)]
+    assert target_ids == [other_post["id"], post["id"]]
+
+
+def test_reason_change_without_note_keeps_note(takedown_post, moderator_client):
+    send_decision(moderator_client, "hide", takedown_post, reason="abuse")
+
+    [case] = list_cases(moderator_client, status="upheld")
+    assert (case["hiddenReason"], case["note"]) == ("abuse", "1월 8일 메일 접수")
 
 
 @pytest.mark.parametrize(("elapsed_days", "expected_mail_count"), [(22, 0), (23, 1), (31, 1)])

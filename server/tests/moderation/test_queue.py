@@ -1,5 +1,5 @@
 from tests.moderation.helpers import list_cases, send_decision, send_report, send_reports
-from tests.support.community import create_comment, create_post
+from tests.support.community import create_comment, create_post, create_review
 from tests.support.factories import UserFactory
 from tests.support.queries import record_queries
 
@@ -11,7 +11,9 @@ def test_groups_reports_by_target(reporters, moderator_client, post):
     [case] = list_cases(moderator_client)
 
     assert case["reasonCounts"] == [{"reason": "abuse", "count": 2}, {"reason": "spam", "count": 1}]
-    assert case["reportedTexts"] == [{"title": post["title"], "body": post["body"]}]
+    assert case["reportedTexts"] == [
+        {"title": post["title"], "body": post["body"], "siteName": None}
+    ]
     assert "currentText" not in case
 
 
@@ -35,6 +37,17 @@ def test_shows_reported_text_after_edit(member_client, other_member_client, mode
 
     assert [text["title"] for text in case["reportedTexts"]] == [post["title"]]
     assert case["currentText"]["title"] == "고친 제목"
+
+
+def test_shows_reported_site_name_after_edit(member_client, other_member_client, moderator_client):
+    review = create_review(member_client, siteName="신고된 현장")
+    send_report(other_member_client, review)
+    member_client.patch(f"/posts/{review['id']}", json={"siteName": "고친 현장"})
+
+    [case] = list_cases(moderator_client)
+
+    assert [text["siteName"] for text in case["reportedTexts"]] == ["신고된 현장"]
+    assert case["currentText"]["siteName"] == "고친 현장"
 
 
 def test_shows_reported_text_after_deletion(

@@ -146,3 +146,11 @@ def test_late_report_does_not_reopen_upheld_case(moderator_client, other_member_
 
     assert send_report(other_member_client, post).status_code == 201
     assert list_cases(moderator_client) == []
+
+
+def test_reports_of_deleted_accounts_hide_nothing(reporters, visitor_client, post):
+    for client in reporters:
+        send_report(client, post)
+        client.delete("/me")
+
+    assert list_ids(visitor_client, "/posts") == [post["id"]]

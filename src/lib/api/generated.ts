@@ -1,6 +1,7 @@
 import { baseApi as api } from './baseApi';
 export const addTagTypes = [
   'alertPrefs',
+  'announcements',
   'accounts',
   'blocks',
   'tickets',
@@ -32,6 +33,37 @@ const injectedRtkApi = api
       updateAlertPrefs: build.mutation<UpdateAlertPrefsApiResponse, UpdateAlertPrefsApiArg>({
         query: (queryArg) => ({ url: `/alert-prefs`, method: 'PUT', body: queryArg.alertPrefs }),
         invalidatesTags: ['alertPrefs'],
+      }),
+      listAnnouncements: build.query<ListAnnouncementsApiResponse, ListAnnouncementsApiArg>({
+        query: (queryArg) => ({
+          url: `/announcements`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['announcements'],
+      }),
+      publishAnnouncement: build.mutation<
+        PublishAnnouncementApiResponse,
+        PublishAnnouncementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/announcements`,
+          method: 'POST',
+          body: queryArg.announcementInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['announcements'],
+      }),
+      deleteAnnouncement: build.mutation<DeleteAnnouncementApiResponse, DeleteAnnouncementApiArg>({
+        query: (queryArg) => ({
+          url: `/announcements/${encodeURIComponent(String(queryArg.announcementId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['announcements'],
       }),
       loginMember: build.mutation<LoginMemberApiResponse, LoginMemberApiArg>({
         query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.loginInput }),
@@ -670,6 +702,20 @@ export type UpdateAlertPrefsApiResponse = /** status 200 OK */ AlertPrefs;
 export type UpdateAlertPrefsApiArg = {
   alertPrefs: AlertPrefs;
 };
+export type ListAnnouncementsApiResponse = /** status 200 OK */ AnnouncementPage;
+export type ListAnnouncementsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type PublishAnnouncementApiResponse = /** status 201 Created */ Announcement;
+export type PublishAnnouncementApiArg = {
+  'Idempotency-Key'?: string;
+  announcementInput: AnnouncementInput;
+};
+export type DeleteAnnouncementApiResponse = unknown;
+export type DeleteAnnouncementApiArg = {
+  announcementId: string;
+};
 export type LoginMemberApiResponse = /** status 200 OK */ Credentials;
 export type LoginMemberApiArg = {
   loginInput: LoginInput;
@@ -1020,6 +1066,20 @@ export type ErrorResponse = {
   };
   message: string;
 };
+export type Announcement = {
+  body: string;
+  createdAt: string;
+  id: string;
+  title: string;
+};
+export type AnnouncementPage = {
+  items: Announcement[];
+  nextCursor: string | null;
+};
+export type AnnouncementInput = {
+  body: string;
+  title: string;
+};
 export type User = {
   createdAt: string;
   nickname: string;
@@ -1048,6 +1108,7 @@ export type RegistrationInput = {
 export type Block = {
   createdAt: string;
   id: string;
+  /** At the time of the block. */
   nickname: string;
 };
 export type BlockPage = {
@@ -1356,6 +1417,7 @@ export type AuditEntryPage = {
 };
 export type ContentText = {
   body: string;
+  siteName: string | null;
   title: string | null;
 };
 export type ReasonCount = {
@@ -1661,6 +1723,8 @@ export type VoucherInput = {
 };
 export const {
   useUpdateAlertPrefsMutation,
+  usePublishAnnouncementMutation,
+  useDeleteAnnouncementMutation,
   useLoginMemberMutation,
   useRegisterMemberMutation,
   useCreateBlockMutation,

@@ -1,5 +1,7 @@
 import type { ScreenRegistry } from '@/lib/navigation';
 
+import { AnnouncementFormScreen } from './screens/AnnouncementFormScreen';
+import { AnnouncementsScreen } from './screens/AnnouncementsScreen';
 import { ChangeNicknameScreen } from './screens/ChangeNicknameScreen';
 import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
 import { LanguageScreen } from './screens/LanguageScreen';
@@ -8,6 +10,8 @@ import { PrivacyScreen } from './screens/PrivacyScreen';
 import { RecoveryCodeScreen } from './screens/RecoveryCodeScreen';
 
 export type SettingsRoutes = {
+  AnnouncementForm: undefined;
+  Announcements: undefined;
   ChangeNickname: undefined;
   DeleteAccount: undefined;
   Language: undefined;
@@ -17,6 +21,8 @@ export type SettingsRoutes = {
 };
 
 export const settingsScreens: ScreenRegistry<SettingsRoutes> = {
+  AnnouncementForm: () => AnnouncementFormScreen,
+  Announcements: () => AnnouncementsScreen,
   ChangeNickname: () => ChangeNicknameScreen,
   DeleteAccount: () => DeleteAccountScreen,
   Language: () => LanguageScreen,

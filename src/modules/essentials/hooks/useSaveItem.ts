@@ -1,11 +1,10 @@
-import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
-
 import {
   type ImageUpload,
   useCreateEssentialMutation,
   useUpdateEssentialMutation,
   useUploadImageMutation,
 } from '@/lib/api';
+import { useIdempotencyKey } from '@/lib/useIdempotencyKey';
 import { usePlatform } from '@/platform';
 
 import type { ItemValues } from '../services/itemSchema';
@@ -13,6 +12,7 @@ import type { ItemValues } from '../services/itemSchema';
 /** Returns a function that uploads a new photo and then updates `itemId` or creates an item. */
 export function useSaveItem(itemId: string | undefined): (values: ItemValues) => Promise<void> {
   const { photos } = usePlatform();
+  const getIdempotencyKey = useIdempotencyKey();
   const [uploadImage] = useUploadImageMutation();
   const [createEssential] = useCreateEssentialMutation();
   const [updateEssential] = useUpdateEssentialMutation();
@@ -31,10 +31,8 @@ export function useSaveItem(itemId: string | undefined): (values: ItemValues) =>
       return;
     }
     if (imageId === undefined) throw new Error('photoName is required when itemId is undefined');
-    // `photoName` is random, so only a retry of the same input repeats the key.
-    const key = await digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify(values));
     await createEssential({
-      'Idempotency-Key': key,
+      'Idempotency-Key': getIdempotencyKey(values),
       essentialInput: { ...fields, imageId },
     }).unwrap();
   };

@@ -50,7 +50,7 @@ export function EssentialFormScreen({
       return;
     }
     allowLeave();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     showToast({ message: t('essentials.form.saved') });
   });
 

@@ -25,7 +25,7 @@ describe('blocked users', () => {
   test('unblocking removes the row', async () => {
     await renderApp({ route: ['BlockedUsers'] });
 
-    await pressButton('Unblock');
+    await pressButton('Unblock 시비거는사람');
 
     expect(await screen.findByText("You haven't blocked anyone")).toBeVisible();
   });
@@ -34,7 +34,7 @@ describe('blocked users', () => {
     const app = await renderApp({ route: ['BlockedUsers'] });
     await screen.findByText('시비거는사람');
     await app.setOnline(false);
-    await pressButton('Unblock');
+    await pressButton('Unblock 시비거는사람');
     expect(await screen.findByText('Pending')).toBeVisible();
 
     await app.setOnline(true);
@@ -67,14 +67,32 @@ describe('report queue', () => {
     expect(screen.getByText(/끝$/)).toBeVisible();
   });
 
-  test('shows the deadline of a takedown in Korea time', async () => {
-    await renderQueue({
-      ...AUTO_HIDDEN,
-      hiddenReason: 'takedown',
-      decisionDueAt: '2027-02-06T16:00:00Z',
-    });
+  test('shows the reported site name', async () => {
+    await renderQueue({ reportedTexts: [{ title: '후기', body: '본문', siteName: '예시물류' }] });
 
-    expect(await screen.findByText('Decide by Feb 7, 01:00')).toBeVisible();
+    expect(await screen.findByText('Site: 예시물류')).toBeVisible();
+  });
+
+  test.each([
+    ['2099-02-06T16:00:00Z', 'Decide by Feb 7, 01:00'],
+    ['2020-02-06T16:00:00Z', 'Overdue since Feb 7, 01:00. Decide now.'],
+  ])('shows the takedown deadline %s as "%s"', async (decisionDueAt, expected) => {
+    await renderQueue({ ...AUTO_HIDDEN, hiddenReason: 'takedown', decisionDueAt });
+
+    expect(await screen.findByText(expected)).toBeVisible();
+  });
+
+  test('changes the reason of hidden content', async () => {
+    const app = await renderQueue(AUTO_HIDDEN);
+    await pressButton('Change reason');
+    await selectRadio('Takedown request');
+
+    await pressTestId('hide-submit');
+
+    await screen.findByText('Hidden. The author can see why.');
+    expect(getRequestBodies(app, 'POST /moderation/hide')).toEqual([
+      { ...REPORTED_POST, reason: 'takedown', note: '' },
+    ]);
   });
 
   test.each([
@@ -132,7 +150,7 @@ describe('report queue', () => {
 test('lifting a suspension removes it from the list', async () => {
   await renderApp({ account: 'moderator', route: ['Suspensions'] });
 
-  await pressButton('Lift');
+  await pressButton('Lift the suspension of 도배왕');
   await confirmDialog();
 
   expect(await screen.findByText('No one is suspended')).toBeVisible();

@@ -39,7 +39,7 @@ export function ActionMenu(props: ActionMenuProps): ReactNode {
           testID="content-actions-report"
         />
       )}
-      {authorNickname !== null && <BlockRow {...props} nickname={authorNickname} />}
+      {!isHidden && authorNickname !== null && <BlockRow {...props} nickname={authorNickname} />}
       {isModerator && <ModeratorRows {...props} />}
     </>
   );

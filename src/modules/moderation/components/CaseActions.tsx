@@ -31,21 +31,22 @@ export function CaseActions({ moderationCase, onOpenForm }: CaseActionsProps): R
   const [keepContentHidden] = useKeepContentHiddenMutation();
   const { targetType, targetId, contentStatus, status } = moderationCase;
   const request = { targetInput: { targetType, targetId } };
+  const openForm = (step: ActionStep): void => onOpenForm({ target: moderationCase, step });
 
   return (
     <View style={styles.actions}>
-      <View style={styles.decisions}>
+      <View style={styles.row}>
         {contentStatus === 'hidden' ? (
           <ConfirmedActionButton
             action="restore"
             sendRequest={() => restoreContent(request)}
-            style={styles.decision}
+            style={styles.button}
           />
         ) : (
           <ConfirmedActionButton
             action="dismiss"
             sendRequest={() => dismissReports(request)}
-            style={styles.decision}
+            style={styles.button}
           />
         )}
         {contentStatus === 'hidden' && status === 'open' && (
@@ -53,7 +54,7 @@ export function CaseActions({ moderationCase, onOpenForm }: CaseActionsProps): R
             action="keepHidden"
             variant="danger"
             sendRequest={() => keepContentHidden(request)}
-            style={styles.decision}
+            style={styles.button}
           />
         )}
         {contentStatus === 'visible' && (
@@ -61,25 +62,37 @@ export function CaseActions({ moderationCase, onOpenForm }: CaseActionsProps): R
             size="small"
             variant="danger"
             label={t('moderation.hide.action')}
-            onPress={() => onOpenForm({ target: moderationCase, step: 'hide' })}
-            style={styles.decision}
+            onPress={() => openForm('hide')}
+            style={styles.button}
           />
         )}
       </View>
-      {moderationCase.authorNickname !== null && (
-        <Button
-          size="small"
-          variant="dangerText"
-          label={t('moderation.suspend.action')}
-          onPress={() => onOpenForm({ target: moderationCase, step: 'suspend' })}
-        />
-      )}
+      <View style={styles.row}>
+        {contentStatus === 'hidden' && (
+          <Button
+            size="small"
+            variant="text"
+            label={t('moderation.hide.changeReason')}
+            onPress={() => openForm('hide')}
+            style={styles.button}
+          />
+        )}
+        {moderationCase.authorNickname !== null && (
+          <Button
+            size="small"
+            variant="dangerText"
+            label={t('moderation.suspend.action')}
+            onPress={() => openForm('suspend')}
+            style={styles.button}
+          />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { gap: spacing.sm },
-  decisions: { flexDirection: 'row', gap: spacing.sm },
-  decision: { flex: 1 },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
 });

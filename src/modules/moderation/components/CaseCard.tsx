@@ -5,12 +5,13 @@ import Flag from 'lucide-react-native/icons/flag';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Badge, Card, IconButton, Notice } from '@/components/ui';
+import { AppText, Badge, Card, IconButton } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { formatKoreaTime } from '@/lib/korea-time';
 import { spacing } from '@/theme';
 
 import { CaseActions, type CaseActionsProps } from './CaseActions';
+import { DeadlineNotice } from './DeadlineNotice';
 import { QuotedText } from './QuotedText';
 
 export const CaseCard = memo(function CaseCard({
@@ -67,14 +68,7 @@ export const CaseCard = memo(function CaseCard({
           <Badge label={t('moderation.queue.authorSuspended')} />
         )}
       </View>
-      {decisionDueAt && (
-        <Notice
-          tone="warning"
-          message={t('moderation.queue.decisionDue', {
-            time: formatKoreaTime(decisionDueAt, 'monthDayTime', language),
-          })}
-        />
-      )}
+      {decisionDueAt && <DeadlineNotice dueAt={decisionDueAt} />}
       {moderationCase.reportedTexts.map((text, index) => (
         <QuotedText key={index} label={t('moderation.queue.reportedText')} text={text} />
       ))}

@@ -5,7 +5,10 @@ import { useTranslation } from '@/lib/i18n';
 
 import { type ConfirmedAction, getConfirmOptions } from '../services/confirmations';
 
-interface ConfirmedActionButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
+interface ConfirmedActionButtonProps extends Pick<
+  ButtonProps,
+  'variant' | 'style' | 'accessibilityLabel'
+> {
   action: ConfirmedAction;
   sendRequest(): { unwrap(): Promise<unknown> };
 }

@@ -25,6 +25,11 @@ export function QuotedText({ label, text }: QuotedTextProps): ReactNode {
         {label}
       </AppText>
       {text.title !== null && <AppText variant="bodyStrong">{text.title}</AppText>}
+      {text.siteName && (
+        <AppText variant="bodySmall" color="textSecondary">
+          {t('moderation.queue.site', { name: text.siteName })}
+        </AppText>
+      )}
       <AppText variant="bodySmall">
         {isTruncated ? `${codePoints.slice(0, PREVIEW_LENGTH).join('')}…` : text.body}
       </AppText>

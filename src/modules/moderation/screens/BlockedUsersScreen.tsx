@@ -73,6 +73,7 @@ const BlockedUserRow = memo(function BlockedUserRow({ block }: { block: Block })
     ({ write }) => write.blockId === block.id,
   );
   const { nickname } = block;
+  const unblockLabel = t('moderation.blockedUsers.unblockMember', { nickname });
 
   async function unblockUser(): Promise<void> {
     const result = await dispatch(submitWrite({ kind: 'deleteBlock', blockId: block.id }));
@@ -82,12 +83,7 @@ const BlockedUserRow = memo(function BlockedUserRow({ block }: { block: Block })
   }
 
   if (queuedUnblock) {
-    return (
-      <QueuedChangeCard
-        title={t('moderation.blockedUsers.queuedUnblock', { nickname })}
-        item={queuedUnblock}
-      />
-    );
+    return <QueuedChangeCard title={unblockLabel} item={queuedUnblock} />;
   }
   return (
     <ListRow
@@ -100,6 +96,7 @@ const BlockedUserRow = memo(function BlockedUserRow({ block }: { block: Block })
           size="small"
           variant="outline"
           label={t('moderation.blockedUsers.unblock')}
+          accessibilityLabel={unblockLabel}
           onPress={unblockUser}
         />
       }

@@ -1,6 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Coins from 'lucide-react-native/icons/coins';
 import Flag from 'lucide-react-native/icons/flag';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -17,8 +18,9 @@ import { colors, iconSizes } from '@/theme';
 
 const SERVICE_LINKS = [
   { route: 'ManageDraws', icon: Ticket, name: 'draws' },
-  { route: 'ManageIncentives', icon: Megaphone, name: 'incentives' },
+  { route: 'ManageIncentives', icon: Coins, name: 'incentives' },
   { route: 'ManageEssentials', icon: HardHat, name: 'essentials' },
+  { route: 'Announcements', icon: Megaphone, name: 'announcements' },
   { route: 'JobSources', icon: Briefcase, name: 'jobSources' },
   { route: 'AuditLog', icon: ScrollText, name: 'auditLog' },
 ] as const;

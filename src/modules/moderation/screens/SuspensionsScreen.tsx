@@ -52,7 +52,9 @@ const SuspensionRow = memo(function SuspensionRow({
       subtitle={period}
       trailing={
         <ConfirmedActionButton
+          key={id}
           action="lift"
+          accessibilityLabel={t('moderation.suspensions.liftMember', { nickname })}
           sendRequest={() => deleteSuspension({ suspensionId: id })}
         />
       }

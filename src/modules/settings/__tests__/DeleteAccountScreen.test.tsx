@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { Button } from '@/components/ui';
 import { useAppDispatch } from '@/lib/redux';
@@ -38,6 +39,29 @@ test('deletion erases the session, the fortune profile and its consent', async (
 
   expect(await readSession(app.services.secureStorage)).toBeNull();
   expect(Object.keys(await readAllStorage()).filter((key) => key.includes('fortune'))).toEqual([]);
+});
+
+test('deletion erases unsent writes and the push token', async () => {
+  const app = await openDeletion({ children: <QueueCommentButton /> });
+  const readStoredText = async () => JSON.stringify(await readAllStorage());
+  app.intercept = ({ route }, send) =>
+    route === 'POST /comments' ? Promise.reject(createNetworkError()) : send();
+  await userEvent.press(screen.getByText('Queue a comment'));
+  await waitFor(async () => expect(await readStoredText()).toContain('고맙습니다'));
+  expect(await readStoredText()).toContain('pushToken');
+
+  await deleteAccount();
+
+  await waitFor(async () => expect(await readStoredText()).not.toMatch(/고맙습니다|pushToken/));
+});
+
+test('deletion clears the cached photos', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+  await openDeletion();
+
+  await deleteAccount();
+
+  expect(clearDiskCache).toHaveBeenCalledTimes(1);
 });
 
 test('the work log is kept by default', async () => {

@@ -25,6 +25,12 @@ test("a moderator can open the operator's screens", async () => {
   expect(app.getCurrentRoute().name).toBe('OperatorHome');
 });
 
+test('a moderator sees the number of open cases', async () => {
+  await openMore({ account: 'moderator' });
+
+  expect(await screen.findByText('1 waiting')).toBeVisible();
+});
+
 test('a suspended member gets an explanation and can delete but not rename the account', async () => {
   await openMore({ account: 'suspended' });
 
@@ -38,6 +44,7 @@ test.each([
   ['more-terms', 'LegalDocument'],
   ['more-privacy-policy', 'LegalDocument'],
   ['more-privacy', 'Privacy'],
+  ['more-announcements', 'Announcements'],
   ['more-labor-rights', 'LaborRights'],
   ['more-data-credits', 'DataCredits'],
 ])('%s opens %s for a visitor', async (testId, expected) => {

@@ -35,7 +35,7 @@ describe('the privacy screen', () => {
   test('says so if the operator has published no contact', async () => {
     await renderApp({
       route: ['Privacy'],
-      prepare: (app) => Object.assign(app.fakeApi.data.settings, { contact: null }),
+      prepare: (app) => Object.assign(app.fakeApi.data.settings.operator, { contact: null }),
     });
 
     expect(await screen.findByText(/has not published a contact/)).toBeOnTheScreen();

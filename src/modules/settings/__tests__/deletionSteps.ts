@@ -1,8 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+
+import { confirmDialog, pressTestId } from '../../../../tests/support/interactions';
 
 export async function submitDeletion() {
-  await userEvent.press(await screen.findByTestId('delete-account-submit'));
-  await userEvent.press(await screen.findByTestId('confirm-dialog-confirm'));
+  await pressTestId('delete-account-submit');
+  await confirmDialog();
 }
 
 export async function deleteAccount() {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Image } from 'expo-image';
 import { useState } from 'react';
 import { z } from 'zod';
 
@@ -54,6 +55,7 @@ export function useAccountDeletion(): AccountDeletion {
 
     if (navigation.isFocused()) navigation.goBack();
     dispatch(accountDeleted());
+    void Image.clearDiskCache();
     try {
       if (choices.workLog === 'delete') await dispatch(eraseWorkLog());
       showToast({ message: t('settings.deletion.done') });

@@ -7,13 +7,13 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
 import Inbox from 'lucide-react-native/icons/inbox';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserX from 'lucide-react-native/icons/user-x';
-import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 
 import { SuspensionNotice } from '@/components/SuspensionNotice';
@@ -21,9 +21,11 @@ import { AppText, Badge, Button, ListRow, SectionHeading, TabScreen } from '@/co
 import { useTranslation } from '@/lib/i18n';
 import { useMember } from '@/lib/session';
 import { useRequireMember } from '@/modules/auth';
+import { OperatorRow } from '@/modules/moderation';
 import { useUnreadCount } from '@/modules/notifications';
 
 import { AccountCard } from '../components/AccountCard';
+import { AnnouncementNotice } from '../components/AnnouncementNotice';
 
 export function MoreScreen(): ReactNode {
   const { t, language } = useTranslation();
@@ -36,14 +38,8 @@ export function MoreScreen(): ReactNode {
     <TabScreen title={t('common.tabs.more')} scrollable>
       <AccountCard />
       <SuspensionNotice />
-      {member?.role === 'moderator' && (
-        <ListRow
-          icon={Wrench}
-          title={t('moderation.operator.title')}
-          onPress={() => navigate('OperatorHome')}
-          testID="more-operator"
-        />
-      )}
+      <AnnouncementNotice />
+      {member?.role === 'moderator' && <OperatorRow />}
       <ListRow
         icon={Inbox}
         title={t('notifications.inbox.title')}
@@ -114,6 +110,12 @@ export function MoreScreen(): ReactNode {
       )}
 
       <SectionHeading title={t('settings.more.sections.about')} />
+      <ListRow
+        icon={Megaphone}
+        title={t('settings.announcements.title')}
+        onPress={() => navigate('Announcements')}
+        testID="more-announcements"
+      />
       <ListRow
         icon={ShieldCheck}
         title={t('settings.privacy.title')}

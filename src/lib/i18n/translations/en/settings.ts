@@ -25,6 +25,24 @@ export const settings = {
     changedMessage: 'From now on, sign in with this nickname and the same code. Update your note.',
     done: 'Done',
   },
+  announcements: {
+    title: 'Announcements',
+    read: 'Read announcement',
+    emptyTitle: 'No announcements yet',
+    emptyMessage: 'Changes to the terms and other service news appear here.',
+    delete: 'Delete %{title}',
+    deleteTitle: 'Delete this announcement?',
+  },
+  announcementForm: {
+    title: 'New announcement',
+    titleLabel: 'Title',
+    bodyLabel: 'Text',
+    lengthInvalid: 'Enter %{minimum} to %{maximum} characters.',
+    noticePeriods:
+      'Announce a change to the terms or privacy policy 7 days ahead, or 30 days ahead if it disadvantages members. An announcement cannot be edited.',
+    submit: 'Publish',
+    published: 'Announcement published',
+  },
   effectiveDate: 'In effect from %{date}',
   operator: {
     title: 'Contact the operator',
@@ -57,7 +75,8 @@ export const settings = {
       title: 'On the server, for members',
       account:
         'Nickname, birth year and a hash of the recovery code, until you delete your account',
-      content: 'Posts, comments, photos and likes, until you delete them',
+      content:
+        'Posts, comments, photos and likes, until you delete them. Reported text stays until the operator has reviewed it',
       moderation: 'Blocks and reports, never shown to other members',
       tickets: 'Tickets, check-in dates and prizes, until you delete your account',
       notifications: 'Alert settings, a random installation id and 30 days of notifications',

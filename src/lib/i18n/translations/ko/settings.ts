@@ -22,6 +22,24 @@ export const settings: typeof english = {
       '이제 새 닉네임으로 로그인해요. 복구 코드는 그대로예요. 적어 둔 메모도 고쳐 주세요.',
     done: '완료',
   },
+  announcements: {
+    title: '공지사항',
+    read: '공지 보기',
+    emptyTitle: '아직 공지가 없어요',
+    emptyMessage: '약관 변경과 서비스 소식을 여기에서 알려 드려요.',
+    delete: '%{title} 삭제',
+    deleteTitle: '이 공지를 삭제할까요?',
+  },
+  announcementForm: {
+    title: '공지 쓰기',
+    titleLabel: '제목',
+    bodyLabel: '내용',
+    lengthInvalid: '%{minimum}~%{maximum}자로 적어 주세요.',
+    noticePeriods:
+      '약관이나 개인정보 처리방침은 바꾸기 7일 전에, 회원에게 불리하면 30일 전에 알려야 해요. 올린 공지는 고칠 수 없어요.',
+    submit: '올리기',
+    published: '공지를 올렸어요',
+  },
   effectiveDate: '%{date}부터 시행',
   operator: {
     title: '운영자에게 문의',
@@ -52,7 +70,7 @@ export const settings: typeof english = {
     server: {
       title: '가입하면 서버에 있는 것',
       account: '닉네임, 태어난 해, 알아볼 수 없게 바꾼 복구 코드 (탈퇴할 때까지)',
-      content: '글, 댓글, 사진, 좋아요 (지울 때까지)',
+      content: '글, 댓글, 사진, 좋아요 (지울 때까지, 신고된 내용은 운영자가 확인할 때까지)',
       moderation: '차단과 신고 내역 (다른 회원에게는 안 보여요)',
       tickets: '행운권, 출석한 날짜, 당첨 내역 (탈퇴할 때까지)',
       notifications: '알림 설정, 무작위 설치 번호, 최근 30일의 알림',

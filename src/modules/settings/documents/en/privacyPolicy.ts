@@ -22,6 +22,7 @@ export const privacyPolicy: DocumentSection[] = [
     paragraphs: [
       'Anyone can read your posts, photos and comments, with your current nickname. A face, a date or a detail of your shift can still identify you, so check before you post.',
       'The pay you enter in a review is shown to others only as part of a rounded median of at least five members.',
+      'A member who blocks you keeps the nickname you had then in their list, until they unblock you or either account is deleted.',
       'If you win a draw, your nickname appears with the result.',
       'Other members never see your birth year, blocks or reports. The operator’s screens do not show who made a report.',
     ],
@@ -44,13 +45,13 @@ export const privacyPolicy: DocumentSection[] = [
   {
     heading: 'How long we keep it',
     paragraphs: [
-      'Account details, blocks, likes, tickets, alert settings and the installation id: until you delete your account, when they are erased at once.',
+      'Nickname, birth year, recovery code hash, suspension, blocks, likes, tickets, alert settings and the installation id: until you delete your account, when they are erased at once.',
       'Posts, comments and photos: until you delete them. Their text and photo files are then erased; what remains is the fact that your account wrote something, and when. A photo that was never attached to a post is erased after 24 hours.',
       'Notifications: 30 days.',
-      'Receipts that stop a resent item from being posted twice: 365 days, or until you delete your account.',
+      'Receipts that stop a resent item from being posted twice: 365 days, or until you delete your account. A receipt holds the item and your nickname as first sent, until you edit or delete the item.',
       'A copy of reported text: until the operator decides on the report, even if its author deletes it first.',
       'Site names, draw results, report outcomes and the record of the operator’s actions: for as long as the service runs. Deleting your account unlinks you from your prizes and from the reports you made.',
-      'After account deletion, posts and comments that you chose to leave show “(deleted user)”. They stay attached to an empty account record that has no nickname or birth year.',
+      'After account deletion, an empty account record remains, with random ids and the sign-up time. Your posts and comments, or the record that they existed, stay attached to it. Those you chose to leave show “(deleted user)”.',
     ],
   },
   {
@@ -71,8 +72,8 @@ export const privacyPolicy: DocumentSection[] = [
     paragraphs: [
       'In the app you can view, edit and delete your posts, change your nickname and delete your account. To see, correct or erase anything else, or to stop its processing, contact the operator below, who is the privacy officer.',
       'Harupum is closed to anyone under 14.',
-      'You can also turn to the Personal Information Infringement Report Center (118) or the Personal Information Dispute Mediation Committee (1833-6972).',
-      'Changes to this policy are announced in the app at least 7 days ahead.',
+      'You can also turn to the Personal Information Infringement Report Center (118, privacy.kisa.or.kr) or the Personal Information Dispute Mediation Committee (1833-6972, kopico.go.kr).',
+      'Changes to this policy are published in More, under Announcements, at least 7 days ahead.',
     ],
   },
 ];

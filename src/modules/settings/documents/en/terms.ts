@@ -5,7 +5,7 @@ export const takedownProcedure: DocumentSection = {
   paragraphs: [
     'If a post or comment invades your privacy, defames you or infringes another right, you can ask the operator to remove it or to publish your rebuttal (Network Act, Article 44-2). You do not need an account.',
     'Send the operator the post’s title, its author’s nickname, its date, and an explanation of how it infringes your rights.',
-    'The operator acts without delay and tells both you and the author. A hidden item shows a notice instead of its content.',
+    'The operator acts without delay and tells both you and the author. A hidden post shows a notice instead of its content, and a hidden comment is no longer shown.',
     'If the infringement is unclear or disputed, the item is hidden for at most 30 days. The author can object to the operator during that time. The operator then restores it or keeps it hidden.',
     'A takedown request never reveals who the author is.',
   ],
@@ -82,7 +82,7 @@ export const terms: DocumentSection[] = [
     heading: 'Changes and disputes',
     paragraphs: [
       'Maintenance or faults can interrupt the service. Nothing in these terms limits the operator’s liability for intent or gross negligence.',
-      'Changes to these terms are announced in the app 7 days ahead, or 30 days ahead if they disadvantage you or the service is ending.',
+      'Changes to these terms are published in More, under Announcements, 7 days ahead, or 30 days ahead if they disadvantage you or the service is ending.',
       'The law of the Republic of Korea applies, and disputes go to the court set by the Civil Procedure Act. If the Korean and English texts differ, the Korean text prevails.',
     ],
   },

@@ -1,0 +1,1 @@
+"""The operator's notices to everyone, such as a change to the terms."""
