@@ -2,9 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, union, update
+from sqlalchemy import delete, func, select, union, update
 
-from harupum.community.comments import erase_comment
 from harupum.community.models import Comment, ContentStatus, Post, PostLike
 from harupum.community.post_images import delete_unattached_images
 from harupum.community.posts import erase_posts
@@ -23,11 +22,7 @@ def delete_member_content(member_id: UUID, *, delete_posts: bool) -> None:
     delete_unattached_images(member_id)
     if not delete_posts:
         return
-    comments = select(Comment).where(
-        Comment.author_id == member_id, Comment.status != ContentStatus.DELETED
-    )
-    for comment in db.session.scalars(comments).all():
-        erase_comment(comment)
+    _erase_comments(member_id)
     posts = select(Post).where(Post.author_id == member_id, Post.status != ContentStatus.DELETED)
     erase_posts(member_id, db.session.scalars(posts).all())
 
@@ -54,3 +49,22 @@ def _delete_likes(member_id: UUID) -> None:
         update(Post).where(Post.id.in_(liked_post_ids)).values(like_count=Post.like_count - 1)
     )
     db.session.execute(delete(PostLike).where(PostLike.member_id == member_id))
+
+
+def _erase_comments(member_id: UUID) -> None:
+    visible_counts = (
+        select(Comment.post_id, func.count().label("comment_count"))
+        .where(Comment.author_id == member_id, Comment.status == ContentStatus.VISIBLE)
+        .group_by(Comment.post_id)
+        .subquery()
+    )
+    db.session.execute(
+        update(Post)
+        .where(Post.id == visible_counts.c.post_id)
+        .values(comment_count=Post.comment_count - visible_counts.c.comment_count)
+    )
+    db.session.execute(
+        update(Comment)
+        .where(Comment.author_id == member_id, Comment.status != ContentStatus.DELETED)
+        .values(status=ContentStatus.DELETED, hidden_reason=None, body="")
+    )
