@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
@@ -7,6 +8,7 @@ import {
 } from '../../../../dev/fake-api/notifications';
 import { FakeApiError } from '../../../../dev/fake-api/responses';
 import { renderApp } from '../../../../tests/support/renderApp';
+import { storedDeliveredIds } from '../services/deliverMessages';
 import { getDisplayedNotifications, grantPermission, setUpAppState } from './helpers';
 
 const setAppState = setUpAppState();
@@ -169,16 +171,32 @@ describe('registration', () => {
     await waitFor(() => expect(app.services.pushGateway.registeredTokens).toEqual([token]));
   });
 
-  test('the end of the session unregisters and dismisses the notifications', async () => {
-    const app = await renderApp();
+  async function revokeSession(app) {
     await waitFor(() => expect(app.services.pushGateway.isRegistered).toBe(true));
     app.fakeApi.routes['GET /me'] = () => {
       throw new FakeApiError(401, 'session_revoked');
     };
-
     await setAppState('active');
+  }
+
+  test('the end of the session unregisters and dismisses the notifications', async () => {
+    const app = await renderApp();
+
+    await revokeSession(app);
 
     await waitFor(() => expect(app.services.pushGateway.isRegistered).toBe(false));
     expect(app.services.notificationPresenter.dismissCount).toBe(1);
   });
+
+  test.each(['pushToken', 'deliveredNotificationIds'])(
+    'the end of the session erases %s',
+    async (storageKey) => {
+      const app = await renderApp();
+      await storedDeliveredIds.write(['message-1']);
+
+      await revokeSession(app);
+
+      await waitFor(async () => expect(await AsyncStorage.getItem(storageKey)).toBeNull());
+    },
+  );
 });

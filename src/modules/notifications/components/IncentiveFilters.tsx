@@ -33,7 +33,7 @@ export function IncentiveFilters({
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
-    <View>
+    <View style={styles.filters}>
       <Divider />
       <ListRow
         variant="plain"
@@ -85,6 +85,7 @@ export function IncentiveFilters({
 }
 
 const styles = StyleSheet.create({
+  filters: { gap: spacing.xs },
   regions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

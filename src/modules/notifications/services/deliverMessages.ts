@@ -8,7 +8,7 @@ import type { PushApi } from './pushApi';
 const MAX_DELIVERED_ID_COUNT = 100;
 
 /** Prevents a second delivery when the receipt did not reach the server. */
-const storedDeliveredIds = createStoredValue({
+export const storedDeliveredIds = createStoredValue({
   key: 'deliveredNotificationIds',
   version: 1,
   schema: z.array(z.string()),

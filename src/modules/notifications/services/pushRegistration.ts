@@ -7,6 +7,8 @@ import { accountDeleted, sessionRefused, sessionRevoked } from '@/lib/session';
 import { createStoredValue } from '@/lib/storage';
 import type { PushGateway } from '@/platform';
 
+import { storedDeliveredIds } from './deliverMessages';
+
 const storedPushToken = createStoredValue({ key: 'pushToken', version: 1, schema: z.string() });
 
 async function getPushToken(): Promise<string> {
@@ -31,6 +33,7 @@ export function startUnregistrationListener(startListening: StartListening): voi
         services.pushGateway.unregister(),
         services.notificationPresenter.dismissAllNotifications(),
         storedPushToken.remove(),
+        storedDeliveredIds.remove(),
       ]);
     },
   });
