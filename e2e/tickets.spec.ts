@@ -1,16 +1,13 @@
+import { en } from '../src/lib/i18n/translations/en';
+import { ko } from '../src/lib/i18n/translations/ko';
 import { waitForImminentRollover } from '../tests/support/rollover';
 import { expect, saveScreenshot, test } from './support/fixtures';
 
 test.beforeEach(waitForImminentRollover);
 
-for (const [language, width] of [
-  ['ko', 360],
-  ['en', 320],
-]) {
-  const viewport = { width, height: 740 };
-
+for (const [language, { tickets }] of Object.entries({ ko, en })) {
   test(`a new member checks in and reads the rules in ${language}`, async ({ openApp, server }) => {
-    const page = await openApp({ account: await server.registerMember(), language, viewport });
+    const page = await openApp({ account: await server.registerMember(), language });
 
     await page.getByTestId('tab-tickets').click();
     await expect(page.getByTestId('tickets-count')).toContainText('0');
@@ -30,7 +27,7 @@ for (const [language, width] of [
     const { http } = await server.signIn('member');
     const [prize] = (await http.get('/prizes')).data.items;
     const { voucherCode } = (await http.put(`/prizes/${prize.id}/claim`)).data;
-    const page = await openApp({ language, viewport });
+    const page = await openApp({ language });
 
     await page.getByTestId('tab-tickets').click();
     await expect(page.getByText(voucherCode)).toBeVisible();
@@ -47,10 +44,10 @@ for (const [language, width] of [
   });
 
   test(`the operator adds a voucher code in ${language}`, async ({ openApp }) => {
-    const page = await openApp({ account: 'moderator', language, viewport });
+    const page = await openApp({ account: 'moderator', language });
     await page.getByTestId('tab-more').click();
     await page.getByTestId('more-operator').click();
-    await page.getByRole('button', { name: /Weekly draw|주간 추첨/ }).click();
+    await page.getByRole('button', { name: tickets.manage.title }).click();
     await expect(page.getByTestId('manage-edit-prize')).toBeVisible();
     await saveScreenshot(page, `tickets-7-manage-${language}`);
 
@@ -59,6 +56,6 @@ for (const [language, width] of [
     await saveScreenshot(page, `tickets-8-vouchers-${language}`);
     await page.getByTestId('operator-form-submit').click();
 
-    await expect(page.getByTestId('manage-edit-prize')).toBeVisible();
+    await expect(page.getByText(tickets.stock.added.one)).toBeVisible();
   });
 }

@@ -50,7 +50,9 @@ test("a fresh response stays as it is when the phone's clock is ahead", () => {
 
 test.each([
   ['01-07T15:30', '2 d 2 h left'],
+  ['01-08T17:30', '1 d left'],
   ['01-09T15:30', '2 h 30 min left'],
+  ['01-09T16:00', '2 h left'],
   ['01-09T17:59', '1 min left'],
   ['01-09T18:05', '0 min left'],
 ])('the time to close at %s is "%s"', (now, expected) => {

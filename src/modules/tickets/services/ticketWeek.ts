@@ -41,7 +41,10 @@ export function formatTimeLeft(closesAt: string, now: number, t: Translate): str
   const hours = Math.floor((totalMinutes % minutesInDay) / minutesInHour);
   const minutes = totalMinutes % minutesInHour;
 
-  if (days > 0) return t('tickets.week.daysLeft', { days, hours });
-  if (hours > 0) return t('tickets.week.hoursLeft', { hours, minutes });
-  return t('tickets.week.minutesLeft', { minutes });
+  const parts = [
+    days > 0 && t('tickets.week.days', { days }),
+    hours > 0 && t('tickets.week.hours', { hours }),
+    days === 0 && (minutes > 0 || hours === 0) && t('tickets.week.minutes', { minutes }),
+  ];
+  return t('tickets.week.timeLeft', { duration: parts.filter(Boolean).join(' ') });
 }

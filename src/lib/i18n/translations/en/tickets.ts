@@ -1,15 +1,16 @@
 export const tickets = {
   signInMessage: 'Sign in to collect free lucky tickets for the weekly draw.',
   ticketCount: { one: '%{number} ticket', other: '%{number} tickets' },
-  prizeWithCount: '%{prize} × %{count}',
+  prizeWithCount: '%{prize} ×\u00a0%{count}',
   freeNotice: 'The draw is free. Tickets cannot be bought and have no cash value.',
   week: {
     title: 'My lucky tickets this week',
     prize: "This week's prize",
     closesAt: 'Entries close %{date}, %{time}',
-    daysLeft: '%{days} d %{hours} h left',
-    hoursLeft: '%{hours} h %{minutes} min left',
-    minutesLeft: '%{minutes} min left',
+    timeLeft: '%{duration} left',
+    days: '%{days} d',
+    hours: '%{hours} h',
+    minutes: '%{minutes} min',
   },
   today: {
     remaining: { one: 'You can earn 1 more today', other: 'You can earn %{count} more today' },
@@ -158,7 +159,8 @@ export const tickets = {
     codesHint: 'Paste one code per line. After saving, only its winner can see a code.',
     codeCount: { one: '1 code', other: '%{count} codes' },
     countError: 'Enter 1 to 1,000 codes.',
-    codeError: 'Check "%{code}". Each line takes one code of 4 to 64 letters or digits.',
+    codeError:
+      'Check "%{code}". Each line takes one code of 4 to 64 letters or digits. Leave out column titles.',
     added: { one: 'Added 1 code.', other: 'Added %{count} codes.' },
     addedWithDuplicates: 'Added %{count}. Skipped %{duplicateCount} already entered.',
   },

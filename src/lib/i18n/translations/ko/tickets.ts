@@ -3,15 +3,16 @@ import type { tickets as english } from '../en/tickets';
 export const tickets: typeof english = {
   signInMessage: '로그인하면 행운권을 모아 매주 무료 추첨에 응모할 수 있어요.',
   ticketCount: { one: '%{number}장', other: '%{number}장' },
-  prizeWithCount: '%{prize} × %{count}개',
+  prizeWithCount: '%{prize} ×\u00a0%{count}개',
   freeNotice: '응모는 무료예요. 행운권은 살 수 없고 현금 가치도 없어요.',
   week: {
     title: '이번 주 내 행운권',
     prize: '이번 주 경품',
     closesAt: '%{date} %{time} 마감',
-    daysLeft: '%{days}일 %{hours}시간 남음',
-    hoursLeft: '%{hours}시간 %{minutes}분 남음',
-    minutesLeft: '%{minutes}분 남음',
+    timeLeft: '%{duration} 남음',
+    days: '%{days}일',
+    hours: '%{hours}시간',
+    minutes: '%{minutes}분',
   },
   today: {
     remaining: { one: '오늘 1장 더 받을 수 있어요', other: '오늘 %{count}장 더 받을 수 있어요' },
@@ -160,7 +161,7 @@ export const tickets: typeof english = {
     codeCount: { one: '1개', other: '%{count}개' },
     countError: '쿠폰 번호를 1~1,000개 입력해 주세요.',
     codeError:
-      '"%{code}" 줄을 확인해 주세요. 한 줄에 영문·숫자 4~64자인 번호 하나만 넣을 수 있어요.',
+      '"%{code}" 줄을 확인해 주세요. 한 줄에 영문·숫자 4~64자인 번호 하나만 넣고, 제목 줄은 빼 주세요.',
     added: { one: '1개를 등록했어요.', other: '%{count}개를 등록했어요.' },
     addedWithDuplicates: '%{count}개를 등록하고, 중복된 %{duplicateCount}개는 뺐어요.',
   },
