@@ -20,6 +20,10 @@ def advance_draws_at(app, set_korea_time):
     return advance
 
 
+def test_advancing_is_scheduled(app):
+    assert advance_draws.name in app.extensions["celery"].conf.beat_schedule
+
+
 def test_draw_opens_closes_and_settles_unattended(advance_draws_at, visitor_client, fetch_result):
     statuses = []
     for korea_time in ("17:59:59", "18:00", "20:44", "20:45"):

@@ -144,6 +144,10 @@ def test_purge_deletes_only_rows_older_than_30_days(
     assert count_rows(NotificationRecipient) == 1
 
 
+def test_purge_is_scheduled(app):
+    assert purge_old_notifications.name in app.extensions["celery"].conf.beat_schedule
+
+
 def test_socket_receives_only_its_own_members_notifications(
     connect_socket, other_member_client, member, other_member
 ):
