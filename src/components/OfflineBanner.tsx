@@ -7,9 +7,9 @@ import { useIsOnline } from '@/lib/app-status';
 import { useTranslation } from '@/lib/i18n';
 import { formatKoreaTime } from '@/lib/korea-time';
 import type { QueryState } from '@/lib/server-data';
-import { spacing } from '@/theme';
+import { iconSizes, spacing, tones } from '@/theme';
 
-import { Notice } from './ui';
+import { AppText, Button, PinnedBar } from './ui';
 
 interface OfflineBannerProps {
   query: QueryState<unknown>;
@@ -25,23 +25,38 @@ export function OfflineBanner({ query }: OfflineBannerProps): ReactNode {
   const cause =
     error && !isServerUnavailable(error) ? describeError(error) : t('common.unreachable');
   return (
-    <View style={styles.container}>
-      <Notice
-        tone="warning"
-        icon={WifiOff}
-        title={isOnline ? cause : t('common.offline')}
-        message={t('common.savedAt', { time: formatKoreaTime(savedAt, 'monthDayTime', language) })}
-        action={isOnline ? { label: t('common.retry'), onPress: query.refresh } : undefined}
-        testID="offline-banner"
-      />
-    </View>
+    <PinnedBar aria-live="polite" style={styles.bar} testID="offline-banner">
+      <WifiOff size={iconSizes.sm} color={tones.warning.text} />
+      <View style={styles.texts}>
+        <AppText variant="label" style={styles.text}>
+          {isOnline ? cause : t('common.offline')}
+        </AppText>
+        <AppText variant="caption" style={styles.text}>
+          {t('common.savedAt', { time: formatKoreaTime(savedAt, 'monthDayTime', language) })}
+        </AppText>
+      </View>
+      {isOnline && (
+        <Button variant="text" size="small" label={t('common.retry')} onPress={query.refresh} />
+      )}
+    </PinnedBar>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    backgroundColor: tones.warning.fill,
   },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  text: { color: tones.warning.text },
 });

@@ -99,7 +99,8 @@ const styles = StyleSheet.create({
   label: {
     ...textVariants.caption,
     fontFamily,
-    fontWeight: fontWeights.semibold,
+    fontSize: 11,
+    fontWeight: fontWeights.bold,
     marginHorizontal: -5,
     maxWidth: '130%',
   },

@@ -7,7 +7,8 @@ export { spacing } from './spacing';
 export {
   fontFamily,
   fontWeights,
-  maxFontScale,
+  maxBarFontScale,
+  maxFontScales,
   textVariants,
   type FontWeightName,
   type TextVariant,

@@ -5,12 +5,13 @@ import {
   colors,
   fontFamily,
   fontWeights,
-  maxFontScale,
   textVariants,
   type ColorName,
   type FontWeightName,
   type TextVariant,
 } from '@/theme';
+
+import { useMaxFontScale } from './PinnedBar';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -27,6 +28,8 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
+  const maxFontScale = useMaxFontScale(variant);
+
   return (
     <Text
       maxFontSizeMultiplier={maxFontScale}

@@ -1,7 +1,9 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { colors, fontFamily, maxFontScale, sizes, spacing, textVariants } from '@/theme';
+import { colors, fontFamily, sizes, spacing, textVariants } from '@/theme';
+
+import { useMaxFontScale } from './PinnedBar';
 
 export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -9,6 +11,8 @@ export interface AppTextInputProps extends TextInputProps {
 
 /** The borderless input inside `TextField` and `SearchField`. */
 export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactNode {
+  const maxFontScale = useMaxFontScale('body');
+
   return (
     <TextInput
       maxFontSizeMultiplier={maxFontScale}

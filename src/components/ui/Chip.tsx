@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, iconSizes, radii, sizes, spacing } from '@/theme';
 
@@ -15,6 +15,7 @@ interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   accessibilityLabel?: string;
   disabled?: boolean;
+  onLayout?: ViewProps['onLayout'];
   testID?: string;
 }
 
@@ -26,6 +27,7 @@ export function Chip({
   role = 'button',
   accessibilityLabel = label,
   disabled,
+  onLayout,
   testID,
 }: ChipProps): ReactNode {
   const contentColor = selected ? 'onPrimary' : 'text';
@@ -39,6 +41,7 @@ export function Chip({
       {...selectionState}
       disabled={disabled}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={styles.target}
       testID={testID}
     >

@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -25,6 +31,21 @@ export function ChipGroup<Value>({
   scrollable = false,
   testID,
 }: ChipGroupProps<Value>): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+  const [centersByValue, setCentersByValue] = useState(new Map<unknown, number>());
+  const selectedCenter = centersByValue.get(value);
+
+  // A selection that was restored or set by another screen can lie outside the viewport.
+  useEffect(() => {
+    if (selectedCenter === undefined) return;
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
+  }, [selectedCenter, windowWidth]);
+
+  function recordCenter(optionValue: Value, { x, width }: LayoutRectangle): void {
+    setCentersByValue((centers) => new Map(centers).set(optionValue, x + width / 2));
+  }
+
   const chips = (
     <View
       role="radiogroup"
@@ -39,6 +60,9 @@ export function ChipGroup<Value>({
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={
+            scrollable ? (event) => recordCenter(option.value, event.nativeEvent.layout) : undefined
+          }
         />
       ))}
     </View>

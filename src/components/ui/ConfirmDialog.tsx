@@ -6,6 +6,7 @@ import { colors, radii, shadows, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { useAnnouncement } from './useAnnouncement';
 
 export interface ConfirmOptions {
@@ -60,22 +61,20 @@ export function ConfirmDialog({
           </AppText>
           {message ? <AppText color="textSecondary">{message}</AppText> : null}
         </ScrollView>
-        <View style={styles.buttons}>
+        <ButtonRow>
           <Button
             label={cancelLabel ?? t('common.cancel')}
             variant="secondary"
             onPress={() => resolve(false)}
-            style={styles.button}
             testID="confirm-dialog-cancel"
           />
           <Button
             label={confirmLabel ?? t('common.confirm')}
             variant={destructive ? 'danger' : 'primary'}
             onPress={() => resolve(true)}
-            style={styles.button}
             testID="confirm-dialog-confirm"
           />
-        </View>
+        </ButtonRow>
       </View>
     </View>
   );
@@ -99,6 +98,4 @@ const styles = StyleSheet.create({
     ...shadows.dialog,
   },
   texts: { gap: spacing.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
 });

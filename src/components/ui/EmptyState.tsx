@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, iconSizes, spacing } from '@/theme';
 
@@ -25,7 +25,7 @@ export function EmptyState({
   compact = false,
   testID,
 }: EmptyStateProps): ReactNode {
-  return (
+  const content = (
     <View style={[styles.container, !compact && styles.fullSize]} testID={testID}>
       <Icon
         size={compact ? iconSizes.xl : iconSizes.xxl}
@@ -43,9 +43,22 @@ export function EmptyState({
       {action && <Button {...action} size={compact ? 'small' : 'medium'} style={styles.action} />}
     </View>
   );
+  if (compact) return content;
+
+  // With large text, the content can be taller than the screen.
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.scrollContent}
+    >
+      {content}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
   container: {
     alignItems: 'center',
     justifyContent: 'center',

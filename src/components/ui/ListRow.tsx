@@ -1,12 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 
 import { colors, iconSizes, radii, shadows, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+const MIN_TITLE_WIDTH = 88;
 
 interface RowContentProps {
   title: string;
@@ -46,15 +48,14 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const rowStyle = [styles.row, styles[variant]];
   const content = (
-    <>
-      <RowContent {...contentProps} />
+    <RowContent {...contentProps}>
       {value ? (
-        <AppText variant="bodySmall" color="textSecondary" align="right" style={styles.value}>
+        <AppText variant="bodySmall" color="textSecondary">
           {value}
         </AppText>
       ) : null}
-      {trailing ? <View>{trailing}</View> : null}
-    </>
+      {trailing}
+    </RowContent>
   );
 
   if (!onPress) {
@@ -73,7 +74,9 @@ export function ListRow({
       testID={testID}
     >
       {content}
-      <ChevronRight size={iconSizes.md} color={colors.borderStrong} />
+      {!contentProps.destructive && (
+        <ChevronRight size={iconSizes.md} color={colors.borderStrong} />
+      )}
     </Touchable>
   );
 }
@@ -111,19 +114,31 @@ export function SwitchRow({
   );
 }
 
-function RowContent({ title, subtitle, icon: Icon, destructive }: RowContentProps): ReactNode {
+/** `children` wrap below the title when they would leave it less than `MIN_TITLE_WIDTH`. */
+function RowContent({
+  title,
+  subtitle,
+  icon: Icon,
+  destructive,
+  children,
+}: PropsWithChildren<RowContentProps>): ReactNode {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <>
       {Icon && <Icon size={iconSizes.lg} color={destructive ? colors.error : colors.primary} />}
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={destructive ? 'error' : 'text'}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="bodySmall" color="textSecondary">
-            {subtitle}
+      <View style={styles.content}>
+        <View style={[styles.texts, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+          <AppText variant="bodyStrong" color={destructive ? 'error' : 'text'}>
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText variant="bodySmall" color="textSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {children}
       </View>
     </>
   );
@@ -140,7 +155,14 @@ const styles = StyleSheet.create({
     ...shadows.card,
   },
   plain: { minHeight: sizes.field, paddingVertical: spacing.xs },
-  texts: { flex: 1 },
-  value: { maxWidth: '45%' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
   switch: { pointerEvents: 'none' },
 });

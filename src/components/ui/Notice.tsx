@@ -11,6 +11,7 @@ import { iconSizes, radii, sizes, spacing, tones, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONE_ICONS: Record<Tone, LucideIcon> = {
   neutral: Info,
@@ -40,11 +41,14 @@ export function Notice({
   testID,
 }: NoticeProps): ReactNode {
   const { fill, accent, text } = tones[tone];
+  const isError = tone === 'error';
+  // iOS has no live regions.
+  useAnnouncement(isError ? message : undefined);
 
   return (
     <View
-      role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? 'off' : 'polite'}
       style={[styles.box, { backgroundColor: fill, borderLeftColor: accent }]}
       testID={testID}
     >
@@ -85,6 +89,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
     marginTop: -spacing.sm,
     marginBottom: -spacing.md,
   },

@@ -4,7 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/theme';
 
+import { Footer } from './Footer';
+import { PinnedBar } from './PinnedBar';
 import { ScreenScrollView } from './ScreenScrollView';
+import { useToastAnchor } from './ToastProvider';
+
+const FLOATING_BUTTON_OFFSET = spacing.gutter + sizes.floatingButton;
 
 export interface ScreenProps {
   children: ReactNode;
@@ -50,6 +55,7 @@ export function ScreenFrame({
 }: ScreenFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const anchorToasts = useToastAnchor(floatingButton ? FLOATING_BUTTON_OFFSET : 0);
 
   // Edge-to-edge Android does not resize the window for the keyboard, so both platforms use
   // padding. The negative offset lets the keyboard cover the bottom inset.
@@ -60,11 +66,11 @@ export function ScreenFrame({
       style={styles.screen}
       testID={testID}
     >
-      <View style={[Boolean(titleBar) && styles.header, { paddingTop: insets.top }]}>
+      <PinnedBar style={[Boolean(titleBar) && styles.header, { paddingTop: insets.top }]}>
         {titleBar}
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-      </View>
-      <View style={styles.body}>
+      </PinnedBar>
+      <View onLayout={anchorToasts} style={styles.body}>
         {scrollable ? (
           <ScreenScrollView
             ref={scrollRef}
@@ -79,7 +85,7 @@ export function ScreenFrame({
         )}
         {floatingButton}
       </View>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <Footer>{footer}</Footer> : null}
       <View style={[Boolean(footer) && styles.footerInset, { height: bottomInset }]} />
     </KeyboardAvoidingView>
   );
@@ -95,13 +101,5 @@ const styles = StyleSheet.create({
   toolbar: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   body: { flex: 1 },
   floatingButtonClearance: { paddingBottom: sizes.floatingButtonClearance },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
   footerInset: { backgroundColor: colors.surface },
 });

@@ -1,9 +1,11 @@
-import type { ReactNode, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { colors, spacing } from '@/theme';
 
-interface ScreenScrollViewProps extends ScrollViewProps {
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
+
+interface ScreenScrollViewProps extends Omit<ScrollViewProps, 'onLayout' | 'onScroll'> {
   /** Enables pull-to-refresh. */
   onRefresh?: () => void;
   refreshing?: boolean;
@@ -15,10 +17,17 @@ export function ScreenScrollView({
   onRefresh,
   refreshing = false,
   contentContainerStyle,
+  ref,
   ...scrollViewProps
 }: ScreenScrollViewProps): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const focusedInputProps = useScrollToFocusedInput(scrollRef);
+  useImperativeHandle(ref, () => scrollRef.current as ScrollView);
+
   return (
     <ScrollView
+      ref={scrollRef}
+      {...focusedInputProps}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentContainerStyle]}
       refreshControl={

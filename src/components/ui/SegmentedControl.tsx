@@ -23,6 +23,9 @@ export function SegmentedControl<Value>({
   label,
   testID,
 }: SegmentedControlProps<Value>): ReactNode {
+  // Segments are equally wide until a label needs more, and wrap when the labels do not fit.
+  const minWidth = `${80 / options.length}%` as const;
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.track} testID={testID}>
       {options.map((option) => {
@@ -34,12 +37,12 @@ export function SegmentedControl<Value>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[styles.segment, { minWidth }, isSelected && styles.selectedSegment]}
           >
             <AppText
               variant="label"
               align="center"
-              color={isSelected ? 'onPrimary' : 'textSecondary'}
+              color={isSelected ? 'primary' : 'textSecondary'}
             >
               {option.label}
             </AppText>
@@ -53,17 +56,20 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.control + 1,
+    flexWrap: 'wrap',
+    borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     padding: spacing.xs,
+    borderWidth: 1.5,
+    borderColor: colors.transparent,
     borderRadius: radii.control,
   },
-  selectedSegment: { backgroundColor: colors.primary },
+  // Outlined, so that the only filled green bar on a screen is its main action.
+  selectedSegment: { borderColor: colors.primary, backgroundColor: colors.surface },
 });

@@ -1,6 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { Animated, Easing, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Animated,
+  Easing,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +18,10 @@ import { colors, radii, sizes, spacing } from '@/theme';
 import { AppText } from './AppText';
 import { ConfirmDialog } from './ConfirmDialog';
 import { useHostedConfirmation } from './ConfirmProvider';
+import { Footer } from './Footer';
 import { IconButton } from './IconButton';
+import { IsInPinnedBarContext, PinnedBar } from './PinnedBar';
+import { ScreenScrollView } from './ScreenScrollView';
 
 const SLIDE_DISTANCE = 120;
 const SLIDE_DURATION_MS = 300;
@@ -67,7 +78,10 @@ export function Sheet({ visible, ...panelProps }: SheetProps): ReactNode {
           style={[styles.backdrop, { height: insets.top + spacing.xxxl }]}
           testID="sheet-backdrop"
         />
-        <SheetPanel {...panelProps} />
+        {/* A sheet that a toolbar renders would otherwise inherit its font scale limit. */}
+        <IsInPinnedBarContext value={false}>
+          <SheetPanel {...panelProps} />
+        </IsInPinnedBarContext>
       </View>
       {confirmation && <ConfirmDialog {...confirmation} />}
     </RBSheet>
@@ -79,10 +93,11 @@ function SheetPanel({ title, onClose, footer, children, testID }: SheetPanelProp
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
 
-  function startSlide() {
+  async function startSlide() {
+    const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
     Animated.timing(translateY, {
       toValue: 0,
-      duration: SLIDE_DURATION_MS,
+      duration: isMotionReduced ? 0 : SLIDE_DURATION_MS,
       easing: Easing.out(Easing.cubic),
       useNativeDriver: true,
     }).start();
@@ -95,20 +110,16 @@ function SheetPanel({ title, onClose, footer, children, testID }: SheetPanelProp
       style={[styles.panel, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
       testID={testID}
     >
-      <View style={styles.header}>
+      <PinnedBar style={styles.header}>
         <AppText role="heading" variant="heading" style={styles.title}>
           {title}
         </AppText>
         <IconButton icon={X} color="textSecondary" label={t('common.close')} onPress={onClose} />
-      </View>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.body}
-      >
+      </PinnedBar>
+      <ScreenScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
         {children}
-      </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </ScreenScrollView>
+      {footer ? <Footer>{footer}</Footer> : null}
     </Animated.View>
   );
 }
@@ -133,12 +144,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   title: { flex: 1 },
-  body: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.sm },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
+  body: { paddingTop: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/theme';
 
@@ -14,7 +14,7 @@ interface StatProps {
 
 export function Stat({ label, value, color, testID }: StatProps): ReactNode {
   return (
-    <View accessible testID={testID}>
+    <View accessible style={styles.stat} testID={testID}>
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
@@ -24,3 +24,7 @@ export function Stat({ label, value, color, testID }: StatProps): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  stat: { maxWidth: '100%' },
+});

@@ -44,6 +44,7 @@ export function TextField({
       >
         <AppTextInput
           aria-label={label}
+          accessibilityHint={error || hint}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -1,6 +1,6 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusEffect } from '@react-navigation/native';
+import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { colors, radii, shadows, sizes, spacing } from '@/theme';
 
@@ -12,9 +12,6 @@ import { useAnnouncement } from './useAnnouncement';
 const DURATION_MS = 3000;
 const DURATION_WITH_ACTION_MS = 8000;
 
-/** Clears the tab bar or a pinned footer, and a floating button above it. */
-const BOTTOM_OFFSET = 152;
-
 export interface ToastOptions {
   message: string;
   action?: ButtonAction;
@@ -23,9 +20,11 @@ export interface ToastOptions {
 type ShowToast = (options: ToastOptions) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
+const SetAnchorContext = createContext<((anchorY: number) => void) | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [anchorY, setAnchorY] = useState<number>();
 
   useEffect(() => {
     if (!toast) return;
@@ -38,10 +37,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
-        {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
-      </KeyboardAvoidingView>
+      <SetAnchorContext value={setAnchorY}>{children}</SetAnchorContext>
+      {toast && (
+        <View style={[styles.overlay, { height: anchorY ?? '100%' }]}>
+          <Toast {...toast} onDismiss={() => setToast(null)} />
+        </View>
+      )}
     </ToastContext>
   );
 }
@@ -53,24 +54,32 @@ export function useToast(): ShowToast {
   return showToast;
 }
 
+/**
+ * Returns the `onLayout` handler of a screen's body. While the screen is focused, toasts end
+ * `bottomOffset` above the body's lower edge, and therefore above its bars and the keyboard.
+ */
+export function useToastAnchor(bottomOffset: number): (event: LayoutChangeEvent) => void {
+  const setAnchorY = use(SetAnchorContext);
+  const [bodyBottom, setBodyBottom] = useState(0);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (bodyBottom > 0) setAnchorY?.(bodyBottom - bottomOffset);
+    }, [bodyBottom, bottomOffset, setAnchorY]),
+  );
+
+  return ({ nativeEvent: { layout } }) => setBodyBottom(layout.y + layout.height);
+}
+
 function Toast({
   message,
   action,
   onDismiss,
 }: ToastOptions & { onDismiss: () => void }): ReactNode {
-  const insets = useSafeAreaInsets();
   useAnnouncement(message);
 
   return (
-    <View
-      role="status"
-      style={[
-        styles.toast,
-        !action && styles.nonInteractive,
-        { marginBottom: insets.bottom + BOTTOM_OFFSET },
-      ]}
-      testID="toast"
-    >
+    <View role="status" style={[styles.toast, !action && styles.nonInteractive]} testID="toast">
       <AppText variant="label" color="onInverse" style={styles.message}>
         {message}
       </AppText>
@@ -93,9 +102,13 @@ function Toast({
 
 const styles = StyleSheet.create({
   overlay: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
     pointerEvents: 'box-none',
   },
   toast: {

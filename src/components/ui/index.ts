@@ -1,6 +1,7 @@
 export { AppText } from './AppText';
 export { Badge } from './Badge';
 export { Button, type ButtonProps } from './Button';
+export { ButtonRow } from './ButtonRow';
 export { Card } from './Card';
 export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';
@@ -23,6 +24,7 @@ export { Notice } from './Notice';
 export type { Option } from './option';
 export { PermissionPrimer } from './PermissionPrimer';
 export { PickerField } from './PickerField';
+export { PinnedBar } from './PinnedBar';
 export { ProgressBar } from './ProgressBar';
 export { Screen } from './Screen';
 export { ScreenScrollView } from './ScreenScrollView';
