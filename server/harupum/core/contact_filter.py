@@ -30,6 +30,14 @@ _NUMERAL_BY_SPELLING = {
     for spelling in spellings
 }
 _SPELLING = re.compile("|".join(sorted(_NUMERAL_BY_SPELLING, key=len, reverse=True)))
+_LATIN_BY_HOMOGLYPH = str.maketrans(
+    {
+        "\N{CYRILLIC SMALL LETTER O}": "o",
+        "\N{GREEK SMALL LETTER OMICRON}": "o",
+        "\N{CYRILLIC SMALL LETTER BYELORUSSIAN-UKRAINIAN I}": "i",
+        "\N{GREEK SMALL LETTER IOTA}": "i",
+    }
+)
 _DIGIT_BY_NUMERAL = str.maketrans(_HANGUL_NUMERALS, "0123456789")
 
 # Format characters, combining marks and the enclosing mark of keycap emoji.
@@ -57,8 +65,10 @@ _TOKEN = re.compile(rf"[0-9]+|[{_HANGUL_NUMERALS}]")
 # Symbols, isolated jamo (ㅡ, ㅋ) and the words that stand for a hyphen in speech.
 _SEPARATOR = re.compile(r"(?:[\W_\u1100-\u11ff]|에|의|국|다시){0,5}")
 
-_MAX_DIGIT_COUNT = 13
-_MOBILE_NUMBER = re.compile(r"(?:0|820?)10[0-9]{8}")
+_MIN_DIGIT_COUNT = 9
+_MAX_DIGIT_COUNT = 15
+# 010, or 10 after the country code 82 with an optional international prefix.
+_MOBILE_NUMBER = re.compile(r"(?:0|(?:00)?820?)10[0-9]{8}")
 # The groups are the prefix, the exchange and the line number.
 _OTHER_DOMESTIC_NUMBER = re.compile(
     r"""
@@ -82,6 +92,20 @@ _MOBILE_NUMBER_SPLIT_BY_WORDS = re.compile(
     """,
     re.VERBOSE,
 )
+# 앞에 010 붙이고 1234-5678, unless the eight digits are a shift such as 0900-1800.
+_MOBILE_NUMBER_AFTER_WORDS = re.compile(
+    r"""
+    (?<![0-9]) (?:010|공일공) [^0-9]{1,10}
+    (?! [0-2][0-9][0-5]0 \W? [0-2][0-9][0-5]0 )
+    [0-9]{4} \W? [0-9]{4} (?![0-9])
+    """,
+    re.VERBOSE,
+)
+_NUMBER_PATTERNS = (
+    _INTERNATIONAL_NUMBER,
+    _MOBILE_NUMBER_SPLIT_BY_WORDS,
+    _MOBILE_NUMBER_AFTER_WORDS,
+)
 
 
 class _Token(NamedTuple):
@@ -97,7 +121,7 @@ class _Candidate(NamedTuple):
 def contains_contact_details(text: str) -> bool:
     """Return whether `text` holds a personal or landline phone number, plain or disguised."""
     text = _mask_quantities(_unify_numerals(_normalize_characters(text)))
-    if _INTERNATIONAL_NUMBER.search(text) or _MOBILE_NUMBER_SPLIT_BY_WORDS.search(text):
+    if any(pattern.search(text) for pattern in _NUMBER_PATTERNS):
         return True
     return any(
         _is_domestic_number(candidate)
@@ -108,20 +132,29 @@ def contains_contact_details(text: str) -> bool:
 
 def _normalize_characters(text: str) -> str:
     """Fold width and case, drop invisible characters and convert every digit to ASCII."""
+    # NFC takes quadratic time on a run of combining marks, so they are removed first.
+    composed = unicodedata.normalize("NFC", _remove_invisible_characters(text))
     # NFKC runs per character: over the whole text it would compose the jamo ㅇㅣ (01) into 이 (2).
-    folded = "".join(
-        unicodedata.normalize("NFKC", character) for character in unicodedata.normalize("NFC", text)
-    )
-    visible = "".join(
+    folded = "".join(unicodedata.normalize("NFKC", character) for character in composed)
+    converted = "".join(
         str(unicodedata.digit(character, character))
-        for character in folded.lower()
-        if unicodedata.category(character) not in _INVISIBLE_CATEGORIES
+        for character in _remove_invisible_characters(folded.lower())
     )
-    return " ".join(visible.split())
+    return " ".join(converted.split())
+
+
+def _remove_invisible_characters(text: str) -> str:
+    return "".join(
+        character
+        for character in text
+        if unicodedata.category(character) not in _INVISIBLE_CATEGORIES
+        and not unicodedata.combining(character)
+    )
 
 
 def _unify_numerals(text: str) -> str:
     """Replace each lookalike letter and number word with its Hangul numeral."""
+    text = text.translate(_LATIN_BY_HOMOGLYPH)
     return _SPELLING.sub(lambda match: _NUMERAL_BY_SPELLING[match.group()], text)
 
 
@@ -145,7 +178,7 @@ def _split_token_sequences(text: str) -> Iterator[list[_Token]]:
 
 
 def _list_candidates(tokens: Sequence[_Token]) -> Iterator[_Candidate]:
-    """Yield each range of consecutive `tokens` that is short enough to be a phone number."""
+    """Yield each range of consecutive `tokens` that has the length of a phone number."""
     for start_index in range(len(tokens)):
         digits = ""
         separator_offsets: frozenset[int] = frozenset()
@@ -155,7 +188,8 @@ def _list_candidates(tokens: Sequence[_Token]) -> Iterator[_Candidate]:
             digits += token.digits
             if len(digits) > _MAX_DIGIT_COUNT:
                 break
-            yield _Candidate(digits, separator_offsets)
+            if len(digits) >= _MIN_DIGIT_COUNT:
+                yield _Candidate(digits, separator_offsets)
 
 
 def _is_domestic_number(candidate: _Candidate) -> bool:

@@ -32,8 +32,17 @@ def test_passes_empty_text():
     assert not contains_contact_details("")
 
 
-def test_reaches_98_percent_accuracy_on_holdout_sentences():
-    cases = [case.values for case in load_cases("contact_filter_holdout_cases.csv")]
+def test_passes_shift_time_after_a_word_with_010():
+    assert not contains_contact_details("B-010 구역 0900-1800 근무")
+
+
+def test_blocks_number_under_combining_marks():
+    assert contains_contact_details("\u0336".join("010-1234-5678"))
+
+
+@pytest.mark.parametrize("name", ["holdout_a", "holdout_b"])
+def test_reaches_98_percent_accuracy_on_holdout_sentences(name):
+    cases = [case.values for case in load_cases(f"contact_filter_{name}.csv")]
 
     correct_count = sum(contains_contact_details(text) is expected for text, expected in cases)
 
