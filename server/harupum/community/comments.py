@@ -1,5 +1,6 @@
 """Listing, creating and deleting comments."""
 
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
@@ -69,11 +70,11 @@ def erase_comment(comment: Comment) -> None:
     erase_stored_response(comment.id)
 
 
-def erase_post_comments(post_id: UUID) -> None:
-    """Erase the comments of a deleted post. Their authors keep the tickets that they earned."""
+def erase_post_comments(post_ids: Sequence[UUID]) -> None:
+    """Erase the comments of deleted posts. Their authors keep the tickets that they earned."""
     comment_ids = db.session.scalars(
         update(Comment)
-        .where(Comment.post_id == post_id, Comment.status != ContentStatus.DELETED)
+        .where(Comment.post_id.in_(post_ids), Comment.status != ContentStatus.DELETED)
         .values(status=ContentStatus.DELETED, hidden_reason=None, body="")
         .returning(Comment.id)
     ).all()

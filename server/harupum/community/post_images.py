@@ -8,19 +8,24 @@ from sqlalchemy import ColumnElement, delete, select
 from werkzeug.utils import secure_filename
 
 from harupum.accounts.models import User
+from harupum.accounts.service import lock_member
 from harupum.community.access import can_read_hidden_post
 from harupum.community.models import ContentStatus, Post, PostImage
 from harupum.core.errors import ApiError, NotFoundError
 from harupum.core.extensions import db
 from harupum.core.korea_time import get_utc_now
-from harupum.images.storage import delete_images_after_commit, store_image
+from harupum.images.encoding import reencode_image
+from harupum.images.storage import delete_images_after_commit, store_encoded_image
 
 IMAGE_PATH_PREFIX = "/images/"
 UNATTACHED_RETENTION_PERIOD = timedelta(hours=24)
 
 
 def create_image(uploader: User, content: bytes) -> PostImage:
-    image = PostImage(uploader_id=uploader.id, file_name=store_image(content))
+    # Encoding comes first, so that it holds no database connection or lock.
+    encoded_image = reencode_image(content)
+    lock_member(uploader.id)
+    image = PostImage(uploader_id=uploader.id, file_name=store_encoded_image(encoded_image))
     db.session.add(image)
     db.session.flush()
     return image
@@ -63,6 +68,10 @@ def require_readable_image(viewer: User | None, file_name: str) -> None:
     )
     if image is None or not _can_read_image(viewer, image):
         raise NotFoundError("No image has this file name.")
+
+
+def delete_post_images(post_ids: Sequence[UUID]) -> None:
+    _delete_images(PostImage.post_id.in_(post_ids))
 
 
 def delete_unattached_images(uploader_id: UUID) -> None:

@@ -12,7 +12,12 @@ from harupum.community import access
 from harupum.community.board_rules import REVIEW_FIELDS, find_board_errors
 from harupum.community.comments import erase_post_comments
 from harupum.community.models import ContentStatus, Post, PostLike
-from harupum.community.post_images import get_image_url, list_post_images, replace_post_images
+from harupum.community.post_images import (
+    delete_post_images,
+    get_image_url,
+    list_post_images,
+    replace_post_images,
+)
 from harupum.community.site_aggregates import maintain_site_aggregates
 from harupum.core.errors import ApiError
 from harupum.core.extensions import db
@@ -66,9 +71,10 @@ def update_post(
     changes = {name: value for name, value in values.items() if getattr(post, name) != value}
     if changes:
         _change_columns(post, changes)
+        _mark_edited(post)
     if image_ids is not None and image_ids != [image.id for image in list_post_images(post)]:
         replace_post_images(post, image_ids)
-        post.edited_at = get_utc_now()
+        _mark_edited(post)
     return _present_post(author, post)
 
 
@@ -78,6 +84,7 @@ def delete_post(author: User, post_id: UUID) -> None:
     access.require_author(author, post)
     if post.status is not ContentStatus.DELETED:
         erase_posts(author.id, [post])
+        revoke_content_tickets(post.id)
 
 
 def erase_posts(author_id: UUID, posts: Sequence[Post]) -> None:
@@ -89,12 +96,11 @@ def erase_posts(author_id: UUID, posts: Sequence[Post]) -> None:
             post.like_count = post.comment_count = 0
             for name in ("hidden_reason", "site_id", *REVIEW_FIELDS):
                 setattr(post, name, None)
-    for post in posts:
-        replace_post_images(post, [])
-        erase_post_comments(post.id)
-        db.session.execute(delete(PostLike).where(PostLike.post_id == post.id))
-        revoke_content_tickets(post.id)
-        erase_stored_response(post.id)
+    post_ids = [post.id for post in posts]
+    delete_post_images(post_ids)
+    erase_post_comments(post_ids)
+    db.session.execute(delete(PostLike).where(PostLike.post_id.in_(post_ids)))
+    erase_stored_response(*post_ids)
 
 
 def _change_columns(post: Post, changes: Mapping[str, Any]) -> None:
@@ -104,9 +110,14 @@ def _change_columns(post: Post, changes: Mapping[str, Any]) -> None:
     site_id = _resolve_site_id(values["site_name"])
     with maintain_site_aggregates(post.author_id, [post.site_id, site_id]):
         post.site_id = site_id
-        post.edited_at = get_utc_now()
         for name, value in changes.items():
             setattr(post, name, value)
+
+
+def _mark_edited(post: Post) -> None:
+    post.edited_at = get_utc_now()
+    # The stored response of the create holds the text that the author may be withdrawing.
+    erase_stored_response(post.id)
 
 
 def _resolve_site_id(site_name: str | None) -> UUID | None:

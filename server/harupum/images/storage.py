@@ -11,7 +11,7 @@ from werkzeug.utils import secure_filename
 
 from harupum.core.settings import get_settings
 from harupum.core.transactions import run_after_commit
-from harupum.images.encoding import reencode_image
+from harupum.images.encoding import EncodedImage, reencode_image
 
 
 class ImageSize(StrEnum):
@@ -21,7 +21,10 @@ class ImageSize(StrEnum):
 
 def store_image(content: bytes) -> str:
     """Re-encode `content`, write it in every size and return its random file name."""
-    encoded_image = reencode_image(content)
+    return store_encoded_image(reencode_image(content))
+
+
+def store_encoded_image(encoded_image: EncodedImage) -> str:
     file_name = f"{secrets.token_hex(16)}.jpg"
     _write_file(_get_path(file_name, ImageSize.FULL), encoded_image.full)
     _write_file(_get_path(file_name, ImageSize.THUMBNAIL), encoded_image.thumbnail)

@@ -5,8 +5,10 @@ from uuid import uuid4
 import pytest
 from PIL import ExifTags, Image
 
+from harupum.account_deletion.service import delete_account
 from harupum.community.models import Post
 from harupum.community.tasks import purge_unattached_images
+from harupum.core.extensions import db
 from harupum.core.korea_time import get_utc_now
 from harupum.images.uploads import MAX_IMAGE_BYTES
 from tests.support.community import (
@@ -17,7 +19,7 @@ from tests.support.community import (
     send_image,
     upload_image,
 )
-from tests.support.concurrency import run_simultaneously
+from tests.support.concurrency import run_simultaneously, start_in_transaction, wait_until_blocked
 from tests.support.images import decode_image, encode_image
 from tests.support.queries import count_rows
 
@@ -198,3 +200,14 @@ def test_file_that_is_no_image_is_refused(member_client, settings):
 
 def test_request_without_a_file_names_the_field(member_client):
     assert list(member_client.post("/images", data={"file": "text"}).json["details"]) == ["file"]
+
+
+def test_upload_during_account_deletion_stores_nothing(member, member_client, settings):
+    delete_account(member.id, delete_posts=False)
+    upload = start_in_transaction(lambda: send_image(member_client))
+    wait_until_blocked()
+
+    db.session.commit()
+
+    assert upload.result().status_code == 401
+    assert list_stored_urls(settings) == set()

@@ -16,6 +16,11 @@ from tests.support.community import (
 )
 
 
+def dump_tables():
+    tables = db.metadata.sorted_tables
+    return str([db.session.execute(text(f'TABLE "{table.name}"')).all() for table in tables])
+
+
 def test_review_is_read_by_another_member_and_a_visitor(
     member, member_client, other_member_client, visitor_client
 ):
@@ -181,8 +186,16 @@ def test_deletion_erases_the_text_from_every_table(member_client, other_member_c
 
     member_client.delete(f"/posts/{post['id']}")
 
-    for table in db.metadata.sorted_tables:
-        assert "비밀" not in str(db.session.execute(text(f'TABLE "{table.name}"')).all())
+    assert "비밀" not in dump_tables()
+
+
+def test_edit_erases_the_earlier_text_from_every_table(member_client):
+    body = POST_BODY | {"title": "비밀 제목"}
+    post = member_client.post("/posts", json=body, headers={"Idempotency-Key": "key"}).json
+
+    member_client.patch(f"/posts/{post['id']}", json={"title": "고친 제목"})
+
+    assert "비밀" not in dump_tables()
 
 
 @pytest.mark.parametrize("post_id", [str(UUID(int=1)), "not-a-uuid"])
