@@ -64,7 +64,9 @@ test('a registration whose response was dropped can be repeated after a restart'
 
   await app.restart();
   await reachNicknameStep();
-  await submitNickname('지하삼층');
+  fireEvent.changeText(screen.getByTestId('nickname-input'), '지하삼층');
+  await screen.findByText('This nickname is available.');
+  await userEvent.press(screen.getByTestId('nickname-submit'));
   await finishSignUp();
 
   await expectSignedInAs('지하삼층');

@@ -7,6 +7,15 @@ export async function enterText(testID, text) {
   await act(async () => fireEvent.changeText(input, text));
 }
 
+/** Delivers two presses with no render between them. */
+export async function doubleTap(testID) {
+  const button = await screen.findByTestId(testID);
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export async function fillPost({ title = 'Night shift', body = 'Heavy work, but fair.' } = {}) {
   await enterText('composer-title', title);
   await enterText('composer-body', body);

@@ -31,26 +31,30 @@ class Credentials:
     user: User
 
 
+def is_nickname_available(nickname: str, caller: User | None, idempotency_key: str | None) -> bool:
+    """Whether `nickname` is free, is the caller's own, or was registered with `idempotency_key`."""
+    owner = find_member_by_nickname(nickname)
+    return owner is None or owner is caller or _can_resume_registration(owner, idempotency_key)
+
+
 def register_member(
     nickname: str, birth_year: int, has_birthday_passed: bool, idempotency_key: str | None
 ) -> Credentials:
     """Create an account, or issue fresh credentials if this repeats its registration."""
     _verify_age(birth_year, has_birthday_passed)
-    # The key can obtain credentials, so only its hash is stored.
-    key_hash = hashlib.sha256(idempotency_key.encode()).hexdigest() if idempotency_key else None
     member = db.session.scalar(
         insert(User)
         .values(
             nickname=nickname,
             nickname_key=to_nickname_key(nickname),
             birth_year=birth_year,
-            registration_key_hash=key_hash,
+            registration_key_hash=_hash_key(idempotency_key),
         )
         .on_conflict_do_nothing(index_elements=[User.nickname_key])
         .returning(User)
     )
     if member is None:
-        member = _resume_registration(nickname, key_hash)
+        member = _resume_registration(nickname, idempotency_key)
     recovery_code = generate_recovery_code()
     member.recovery_code_hash = hash_recovery_code(recovery_code)
     return Credentials(create_session_token(member), recovery_code, member)
@@ -75,14 +79,22 @@ def _verify_age(birth_year: int, has_birthday_passed: bool) -> None:
         raise ApiError(422, "underage", f"Members must be at least {MINIMUM_AGE} years old.")
 
 
-def _resume_registration(nickname: str, key_hash: str | None) -> User:
+def _resume_registration(nickname: str, idempotency_key: str | None) -> User:
     member = find_member_by_nickname(nickname)
-    if (
-        member is None
-        or key_hash is None
-        or member.registration_key_hash != key_hash
-        or get_utc_now() - member.created_at > REGISTRATION_REPEAT_WINDOW
-    ):
+    if member is None or not _can_resume_registration(member, idempotency_key):
         raise NicknameInUseError
     revoke_sessions(lock_member(member.id))
     return member
+
+
+def _can_resume_registration(member: User, idempotency_key: str | None) -> bool:
+    return (
+        idempotency_key is not None
+        and member.registration_key_hash == _hash_key(idempotency_key)
+        and get_utc_now() - member.created_at <= REGISTRATION_REPEAT_WINDOW
+    )
+
+
+def _hash_key(idempotency_key: str | None) -> str | None:
+    """The key can obtain credentials, so only its hash is stored."""
+    return hashlib.sha256(idempotency_key.encode()).hexdigest() if idempotency_key else None

@@ -16,6 +16,7 @@ from harupum.accounts.schemas import (
     NicknameAvailabilitySchema,
     NicknameInputSchema,
     RegistrationInputSchema,
+    RegistrationKeySchema,
     UserSchema,
 )
 from harupum.core.api import ApiBlueprint
@@ -49,10 +50,14 @@ def login_member(body: dict[str, str]) -> Credentials:
 @blueprint.get("/auth/nickname-availability")
 @allow_visitor
 @blueprint.arguments(NicknameInputSchema, location="query")
+@blueprint.arguments(RegistrationKeySchema, location="headers")
 @blueprint.response(200, NicknameAvailabilitySchema)
-def check_nickname(query: dict[str, str]) -> dict[str, bool]:
-    """Report whether the caller could take a nickname."""
-    return {"is_available": service.is_nickname_available(query["nickname"], get_optional_member())}
+def check_nickname(query: dict[str, str], headers: dict[str, str]) -> dict[str, bool]:
+    """Report whether the caller could take a nickname. The key is that of their registration."""
+    is_available = registration.is_nickname_available(
+        query["nickname"], get_optional_member(), headers.get("idempotency_key")
+    )
+    return {"is_available": is_available}
 
 
 @blueprint.get("/me")

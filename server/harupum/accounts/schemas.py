@@ -4,6 +4,7 @@ from marshmallow import fields, pre_dump, validate
 
 from harupum.accounts.models import User, UserRole, UserStatus
 from harupum.accounts.nicknames import MAX_NICKNAME_LENGTH, MIN_NICKNAME_LENGTH, validate_nickname
+from harupum.core.idempotency import HEADER_NAME
 from harupum.core.schemas import CamelCaseSchema, PublicText, Text
 
 MIN_BIRTH_YEAR = 1900
@@ -25,6 +26,10 @@ class RegistrationInputSchema(NicknameInputSchema):
     )
     has_birthday_passed = fields.Boolean(load_default=False)
     terms_accepted = fields.Boolean(required=True, validate=validate.Equal(True))
+
+
+class RegistrationKeySchema(CamelCaseSchema):
+    idempotency_key = fields.String(data_key=HEADER_NAME)
 
 
 class LoginInputSchema(CamelCaseSchema):

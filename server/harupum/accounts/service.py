@@ -25,10 +25,6 @@ def find_member_by_nickname(nickname: str) -> User | None:
     return db.session.scalar(select(User).where(User.nickname_key == to_nickname_key(nickname)))
 
 
-def is_nickname_available(nickname: str, caller: User | None) -> bool:
-    return find_member_by_nickname(nickname) in (None, caller)
-
-
 def lock_member(member_id: UUID) -> User:
     """Serialize the caller's writes until the transaction ends.
 

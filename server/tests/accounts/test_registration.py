@@ -108,6 +108,17 @@ def test_repeat_with_another_key_is_refused(visitor_client):
     assert register(visitor_client, "another-key").status_code == 409
 
 
+@pytest.mark.parametrize(("key", "expected"), [(IDEMPOTENCY_KEY, True), ("another-key", False)])
+def test_nickname_stays_available_only_to_its_registration_key(visitor_client, key, expected):
+    register(visitor_client, IDEMPOTENCY_KEY)
+
+    response = visitor_client.get(
+        "/auth/nickname-availability?nickname=Worker1", headers={"Idempotency-Key": key}
+    )
+
+    assert response.json == {"isAvailable": expected}
+
+
 def test_repeat_after_an_hour_is_refused(visitor_client, time_machine):
     register(visitor_client, IDEMPOTENCY_KEY)
     time_machine.move_to(datetime.now(UTC) + timedelta(minutes=61))

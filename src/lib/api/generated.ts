@@ -72,6 +72,9 @@ const injectedRtkApi = api
       checkNickname: build.query<CheckNicknameApiResponse, CheckNicknameApiArg>({
         query: (queryArg) => ({
           url: `/auth/nickname-availability`,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
           params: {
             nickname: queryArg.nickname,
           },
@@ -722,6 +725,7 @@ export type LoginMemberApiArg = {
 };
 export type CheckNicknameApiResponse = /** status 200 OK */ NicknameAvailability;
 export type CheckNicknameApiArg = {
+  'Idempotency-Key'?: string;
   nickname: string;
 };
 export type RegisterMemberApiResponse = /** status 201 Created */ Credentials;

@@ -4,6 +4,8 @@ import { setStringAsync } from 'expo-clipboard';
 import { toKoreaTime } from '@/lib/korea-time';
 
 import { FakeApiError } from '../../../../dev/fake-api/responses';
+import { doubleTap, enterText } from '../../../../tests/support/community';
+import { getRequestBodies } from '../../../../tests/support/interactions';
 import {
   reachNicknameStep,
   submitBirthYear,
@@ -67,6 +69,17 @@ test('a nickname in use is reported while typing', async () => {
   );
 
   expect(await screen.findByText('Nickname in use')).toBeVisible();
+});
+
+test('a double tap registers once', async () => {
+  const app = await renderApp({ account: 'newUser' });
+  await reachNicknameStep();
+  await enterText('nickname-input', '첫차타는사람');
+
+  await doubleTap('nickname-submit');
+
+  await screen.findByTestId('recovery-code');
+  expect(getRequestBodies(app, 'POST /auth/register')).toHaveLength(1);
 });
 
 test('the recovery code can be copied', async () => {

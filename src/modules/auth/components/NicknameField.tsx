@@ -16,10 +16,12 @@ import {
 
 interface NicknameFieldProps {
   control: Control<NicknameValues>;
+  /** Keeps a nickname from counting as in use after its registration's response was dropped. */
+  registrationKey?: string;
 }
 
 /** A nickname input that asks the server, while the member types, whether the nickname is free. */
-export function NicknameField({ control }: NicknameFieldProps): ReactNode {
+export function NicknameField({ control, registrationKey }: NicknameFieldProps): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useNicknameErrorMessage();
   const {
@@ -31,7 +33,9 @@ export function NicknameField({ control }: NicknameFieldProps): ReactNode {
   const validValues = createNicknameSchema(t).safeParse({ nickname: value }).data;
   const { data, error } = useServerQuery(
     api.endpoints.checkNickname,
-    validValues && fieldState.isDirty && !isTyping ? validValues : skipToken,
+    validValues && fieldState.isDirty && !isTyping
+      ? { ...validValues, 'Idempotency-Key': registrationKey }
+      : skipToken,
   );
 
   function getAvailabilityError(): string | undefined {

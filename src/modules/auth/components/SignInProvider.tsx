@@ -1,4 +1,3 @@
-import { CommonActions } from '@react-navigation/native';
 import { createContext, type ReactNode, useContext, useMemo, useRef } from 'react';
 import { useStore } from 'react-redux';
 
@@ -6,33 +5,16 @@ import { navigationRef } from '@/lib/navigation';
 import type { RootState } from '@/lib/redux';
 import { selectMember, selectRefusedSession } from '@/lib/session';
 
-import type { AuthRoutes } from '../routes';
+import { closeAuthScreens } from '../services/closeAuthScreens';
 
 interface SignInFlow {
   requireMember(action?: () => void): void;
+  /** Opens sign-in for someone who already has an account. */
+  openSignIn(): void;
   finishSignIn(): void;
 }
 
-const AUTH_ROUTE_NAMES: string[] = [
-  'AgeGate',
-  'TermsConsent',
-  'ChooseNickname',
-  'SaveRecoveryCode',
-  'SignIn',
-] satisfies (keyof AuthRoutes)[];
-
 const SignInContext = createContext<SignInFlow | null>(null);
-
-/** Removes the onboarding screens from the stack and, if given, pushes `nextRouteName`. */
-export function closeAuthScreens(nextRouteName?: keyof AuthRoutes): void {
-  const stackRoutes = navigationRef.getRootState()?.routes ?? [];
-  const otherRoutes = stackRoutes.filter(({ name }) => !AUTH_ROUTE_NAMES.includes(name));
-  const routes = [
-    ...(otherRoutes.length > 0 ? otherRoutes : [{ name: 'Tabs' }]),
-    ...(nextRouteName ? [{ name: nextRouteName }] : []),
-  ];
-  navigationRef.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
-}
 
 /** Holds the action that a visitor attempted until they have signed in. */
 export function SignInProvider({ children }: { children: ReactNode }): ReactNode {
@@ -48,6 +30,10 @@ export function SignInProvider({ children }: { children: ReactNode }): ReactNode
         }
         deferredAction.current = action;
         navigationRef.navigate(selectRefusedSession(store.getState()) ? 'SignIn' : 'AgeGate');
+      },
+      openSignIn() {
+        deferredAction.current = undefined;
+        navigationRef.navigate('SignIn');
       },
       finishSignIn() {
         closeAuthScreens();

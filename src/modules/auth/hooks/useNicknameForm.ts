@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { getRefusedFields, toApiError } from '@/lib/api';
 import { type Translate, useTranslation } from '@/lib/i18n';
 import { hasLengthBetween, normalizeText } from '@/lib/text';
+import { useSingleFlight } from '@/lib/useSingleFlight';
 
 export interface NicknameValues {
   nickname: string;
@@ -48,13 +49,13 @@ export function useNicknameForm(
     resolver: zodResolver(createNicknameSchema(t)),
   });
 
-  return {
-    control,
-    isSubmitting: formState.isSubmitting,
-    submit: handleSubmit(({ nickname }) =>
+  const submit = useSingleFlight(
+    handleSubmit(({ nickname }) =>
       saveNickname(nickname).catch((error: unknown) =>
         setError('nickname', { message: getErrorMessage(error) }),
       ),
     ),
-  };
+  );
+
+  return { control, isSubmitting: formState.isSubmitting, submit };
 }

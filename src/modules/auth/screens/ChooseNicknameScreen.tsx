@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { Button, DetailScreen, Notice } from '@/components/ui';
 import { useIsOnline } from '@/lib/app-status';
@@ -7,10 +7,10 @@ import type { ScreenProps } from '@/lib/navigation';
 import { useAppDispatch } from '@/lib/redux';
 
 import { NicknameField } from '../components/NicknameField';
-import { closeAuthScreens } from '../components/SignInProvider';
 import { StepHeading } from '../components/StepHeading';
 import { useNicknameForm } from '../hooks/useNicknameForm';
-import { registerMember } from '../services/registerMember';
+import { closeAuthScreens } from '../services/closeAuthScreens';
+import { getRegistrationKey, registerMember } from '../services/registerMember';
 
 export function ChooseNicknameScreen({ route }: ScreenProps<'ChooseNickname'>): ReactNode {
   const { t } = useTranslation();
@@ -20,6 +20,12 @@ export function ChooseNicknameScreen({ route }: ScreenProps<'ChooseNickname'>): 
     await dispatch(registerMember({ ...route.params, nickname, termsAccepted: true }));
     closeAuthScreens('SaveRecoveryCode');
   });
+
+  const [registrationKey, setRegistrationKey] = useState<string>();
+  useEffect(() => {
+    // Submitting reports a storage failure.
+    dispatch(getRegistrationKey()).then(setRegistrationKey, () => undefined);
+  }, [dispatch]);
 
   return (
     <DetailScreen
@@ -36,7 +42,7 @@ export function ChooseNicknameScreen({ route }: ScreenProps<'ChooseNickname'>): 
       }
     >
       <StepHeading title={t('auth.nickname.title')} message={t('auth.nickname.message')} />
-      <NicknameField control={control} />
+      <NicknameField control={control} registrationKey={registrationKey} />
       {!isOnline && <Notice tone="warning" message={t('auth.needsConnection')} />}
     </DetailScreen>
   );

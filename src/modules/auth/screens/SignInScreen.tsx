@@ -4,12 +4,13 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button, DetailScreen, FormTextField, Notice } from '@/components/ui';
-import { useLoginMemberMutation } from '@/lib/api';
+import { type LoginInput, useLoginMemberMutation } from '@/lib/api';
 import { useIsOnline } from '@/lib/app-status';
 import { useTranslation } from '@/lib/i18n';
 import type { ScreenProps } from '@/lib/navigation';
 import { useAppDispatch, useAppSelector } from '@/lib/redux';
 import { selectRefusedSession, startSession } from '@/lib/session';
+import { useSingleFlight } from '@/lib/useSingleFlight';
 
 import { useSignInFlow } from '../components/SignInProvider';
 import { StepHeading } from '../components/StepHeading';
@@ -34,14 +35,16 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
     ),
   });
 
-  const submit = handleSubmit(async (loginInput) => {
+  async function signIn(loginInput: LoginInput): Promise<void> {
     try {
       await dispatch(startSession(await loginMember({ loginInput }).unwrap()));
       finishSignIn();
     } catch (error) {
       setError('recoveryCode', { message: describeError(error) });
     }
-  });
+  }
+
+  const submit = useSingleFlight(handleSubmit(signIn));
 
   return (
     <DetailScreen

@@ -14,7 +14,7 @@ import { useAppDispatch, useAppSelector } from '@/lib/redux';
 import { onboardingFinished, selectHasFinishedOnboarding } from '@/lib/session';
 import { colors, iconSizes, spacing } from '@/theme';
 
-import { closeAuthScreens } from '../components/SignInProvider';
+import { closeAuthScreens } from '../services/closeAuthScreens';
 
 const KEY_POINTS = ['anonymous', 'deviceOnly', 'conduct', 'hiring'] as const;
 

@@ -6,7 +6,7 @@ export interface AgeDeclaration {
   hasBirthdayPassed?: boolean;
 }
 
-export type AgeVerdict = 'allowed' | 'blocked' | 'dependsOnBirthday';
+type AgeVerdict = 'allowed' | 'blocked' | 'dependsOnBirthday';
 
 /** Parses `1985`, `1985년` or `1985년생`. Returns null for other text and for an impossible year. */
 export function parseBirthYear(text: string, currentYear: number): number | null {
