@@ -11,7 +11,7 @@ import testLogins from '../testLogins.json';
 import { FakeApiError } from './responses';
 import type { FakeModule, FakeRequest } from './types';
 
-export interface FakeAccount extends Credentials {
+interface FakeAccount extends Credentials {
   /** The `kind` of a test login. */
   kind?: string;
 }

@@ -9,7 +9,7 @@ import {
   sendComment,
   submitPost,
 } from '../support/community';
-import { pressButton, selectRadio } from '../support/interactions';
+import { pressButton, pressTestId, selectRadio } from '../support/interactions';
 import { createNetworkError } from '../support/createTestDevice';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -212,4 +212,18 @@ test("another member's comment appears on an open post without a refresh", async
 
   expect(await screen.findByText('Sent live')).toBeVisible();
   expect(await screen.findByText('1 comment')).toBeVisible();
+});
+
+test('the feed shows a changed nickname', async () => {
+  const { app } = await renderAsNewMember();
+  await writeFreePost();
+  await screen.findByTestId('post-article');
+  await app.navigate('ChangeNickname');
+
+  await enterText('nickname-input', 'Renamed');
+  await pressTestId('nickname-submit');
+  await screen.findByTestId('recovery-code');
+  await app.navigate('Tabs', { screen: 'Community' }, { pop: true });
+
+  expect(await screen.findByText('Renamed · just now')).toBeVisible();
 });

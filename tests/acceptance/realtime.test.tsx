@@ -62,7 +62,7 @@ test('a dropped socket reconnects and rejoins the room of the open post', async 
   proxy.dropConnections();
   await waitFor(() => expect(handleConnect).toHaveBeenCalledTimes(2));
 
-  // The server does not acknowledge a join, so comments are posted until one is delivered.
+  // The client does not report a finished join, so comments are posted until one is delivered.
   await waitFor(async () => {
     await http.post('/comments', { postId: post.id, body: 'It does.' });
     expect(handleComment).toHaveBeenCalledWith(expect.objectContaining({ postId: post.id }));

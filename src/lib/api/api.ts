@@ -8,6 +8,7 @@ const DECISION_TAGS: ApiTag[] = ['moderation', 'posts', 'comments', 'sites'];
 /** The generated endpoints, with the invalidation of the mutations that reach across tags. */
 export const api = generatedApi.enhanceEndpoints({
   endpoints: {
+    updateMe: { invalidatesTags: ['accounts', 'posts', 'comments', 'draws'] },
     createPost: { invalidatesTags: ['posts', 'sites', 'tickets'] },
     updatePost: { invalidatesTags: ['posts', 'sites'] },
     deletePost: { invalidatesTags: ['posts', 'sites', 'tickets'] },

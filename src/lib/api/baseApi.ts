@@ -9,7 +9,7 @@ import {
 } from '@/lib/session/sessionSlice';
 import type { StoreDependencies } from '@/store/dependencies';
 
-import { type ApiError, toApiError } from './apiError';
+import { type ApiError, createLocalError, toApiError } from './apiError';
 import { UPLOAD_TIMEOUT_MS } from './createHttpClient';
 
 interface ApiRequest {
@@ -42,6 +42,10 @@ const sendRequest: ApiBaseQuery = async (
       timeout: isUpload ? UPLOAD_TIMEOUT_MS : undefined,
       signal,
     });
+    // Only a proxy or a Wi-Fi login page answers with text, and that acknowledges nothing.
+    if (typeof response.data === 'string' && response.status !== 204) {
+      return { error: createLocalError('network_unavailable') };
+    }
     return { data: response.data };
   } catch (cause) {
     const error = toApiError(cause);

@@ -3,6 +3,7 @@ import type { TypedUseQuery } from '@reduxjs/toolkit/query/react';
 
 import type { ApiBaseQuery } from '@/lib/api/baseApi';
 
+import type { CacheEntry } from './readCacheSlice';
 import type { QueryOptions } from './useQueryState';
 
 /** A generated query, such as `api.endpoints.getPost`. */
@@ -19,4 +20,9 @@ export function getCacheKey(
   { isCached }: QueryOptions,
 ): string | null {
   return isCached && argument !== skipToken ? endpointName + JSON.stringify(argument ?? {}) : null;
+}
+
+/** Returns the argument from which `getCacheKey` built the key of `entry`. */
+export function parseCacheArgument<Argument>({ key, endpointName }: CacheEntry): Argument {
+  return JSON.parse(key.slice(endpointName.length)) as Argument;
 }

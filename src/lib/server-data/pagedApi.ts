@@ -1,9 +1,6 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 
 import { api, type ApiTag, toApiError } from '@/lib/api';
-import type { AppThunk } from '@/lib/redux';
-
-import type { QueryEndpoint } from './endpoints';
 
 export interface Page<Item = unknown> {
   items: Item[];
@@ -42,20 +39,3 @@ export const pagedApi = api.injectEndpoints({
     }),
   }),
 });
-
-/** Applies the mutating `updatePages` to the loaded pages of every list of `endpoint`. */
-export function updateListPages<Argument, Data extends Page>(
-  endpoint: QueryEndpoint<Argument, Data>,
-  updatePages: (pages: Data[], argument: Argument) => void,
-): AppThunk {
-  return (dispatch, getState) => {
-    const requests = pagedApi.util.selectCachedArgsForQuery(getState(), 'listPages');
-    for (const request of requests.filter(({ endpointName }) => endpointName === endpoint.name)) {
-      dispatch(
-        pagedApi.util.updateQueryData('listPages', request, ({ pages }) => {
-          updatePages(pages as Data[], request.argument as Argument);
-        }),
-      );
-    }
-  };
-}

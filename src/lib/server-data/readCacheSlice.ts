@@ -16,7 +16,11 @@ export const MAX_CACHE_CHARACTERS = 300_000;
 export const MAX_ENTRY_CHARACTERS = 60_000;
 /** Keeps a run of opened posts from evicting the feed and the job list. */
 export const MAX_ENTRIES_PER_ENDPOINT = 20;
-export const MAX_ENDPOINT_CHARACTERS = 90_000;
+const MAX_ENDPOINT_CHARACTERS = 90_000;
+
+export function createCacheEntry(fields: Omit<CacheEntry, 'characterCount'>): CacheEntry {
+  return { ...fields, characterCount: JSON.stringify(fields.data).length };
+}
 
 /** Returns the first of `entries`, newest first, that fit within the cache's limits. */
 function applyLimits(entries: CacheEntry[]): CacheEntry[] {
@@ -46,8 +50,6 @@ export const readCacheSlice = createSlice({
       applyLimits([entry, ...current(entries).filter(({ key }) => key !== entry.key)]),
     cacheEntryRemoved: (entries, action: PayloadAction<string>) =>
       entries.filter(({ key }) => key !== action.payload),
-    cachedEndpointsCleared: (entries, action: PayloadAction<string[]>) =>
-      entries.filter(({ endpointName }) => !action.payload.includes(endpointName)),
   },
   extraReducers: (builder) => builder.addMatcher(isAccountChange, () => initialState),
   selectors: {
@@ -55,6 +57,5 @@ export const readCacheSlice = createSlice({
   },
 });
 
-export const { cachedEndpointsCleared, cacheEntryRemoved, cacheEntrySaved, cacheLoaded } =
-  readCacheSlice.actions;
+export const { cacheEntryRemoved, cacheEntrySaved, cacheLoaded } = readCacheSlice.actions;
 export const { selectCacheEntry } = readCacheSlice.selectors;

@@ -2,9 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { z } from 'zod';
 
-import { api } from '@/lib/api';
 import type { AppThunk, StartListening } from '@/lib/redux';
-import { isAccountChange } from '@/lib/session';
 import { createStorageFormat } from '@/lib/storage';
 
 import { type CacheEntry, cacheLoaded } from './readCacheSlice';
@@ -64,12 +62,5 @@ export function startServerDataListeners(startListening: StartListening): void {
       !cacheLoaded.match(action) && state.readCache !== previousState.readCache,
     effect: (_action, { getOriginalState, getState }) =>
       writeChanges(getOriginalState().readCache, getState().readCache),
-  });
-
-  startListening({
-    matcher: isAccountChange,
-    effect(_action, { dispatch }) {
-      dispatch(api.util.resetApiState());
-    },
   });
 }

@@ -3,7 +3,12 @@ import { useEffect, useMemo, useState } from 'react';
 import { type ApiError, toApiError } from '@/lib/api';
 import { useAppDispatch, useAppSelector } from '@/lib/redux';
 
-import { cacheEntryRemoved, cacheEntrySaved, selectCacheEntry } from './readCacheSlice';
+import {
+  cacheEntryRemoved,
+  cacheEntrySaved,
+  createCacheEntry,
+  selectCacheEntry,
+} from './readCacheSlice';
 
 export interface QueryState<Data> {
   /** The latest response for the current argument, or its cached copy. */
@@ -55,16 +60,8 @@ export function useQueryState<Data>(source: QuerySource<Data>): QueryState<Data>
     if (isAccessLost) {
       dispatch(cacheEntryRemoved(cacheKey));
     } else if (data !== undefined && fulfilledTimeStamp !== undefined) {
-      const characterCount = JSON.stringify(data).length;
-      dispatch(
-        cacheEntrySaved({
-          key: cacheKey,
-          endpointName,
-          data,
-          savedAt: fulfilledTimeStamp,
-          characterCount,
-        }),
-      );
+      const fields = { key: cacheKey, endpointName, data, savedAt: fulfilledTimeStamp };
+      dispatch(cacheEntrySaved(createCacheEntry(fields)));
     }
   }, [cacheKey, data, dispatch, endpointName, fulfilledTimeStamp, isAccessLost]);
 

@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { api, type User } from '@/lib/api';
-import { appStarted } from '@/lib/app-status';
+import { api } from '@/lib/api';
+import { appStarted, selectIsOnline } from '@/lib/app-status';
 import type { StartListening } from '@/lib/redux';
 
 import {
@@ -38,16 +38,29 @@ export function startSessionListeners(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: isAnyOf(appStarted, isAccountChange),
+    matcher: isAccountChange,
+    effect(_action, { dispatch }) {
+      dispatch(api.util.resetApiState());
+    },
+  });
+
+  // A restored connection ends the socket's reconnection backoff.
+  startListening({
+    predicate: (action, state, previousState) =>
+      isAnyOf(appStarted, isAccountChange)(action) ||
+      (selectIsOnline(state) && !selectIsOnline(previousState)),
     effect: (_action, { extra, getState }) =>
       extra.services.realtime.connect(selectAccessToken(getState())),
   });
 
   startListening({
-    matcher: isAnyOf(api.endpoints.getMe.matchFulfilled, api.endpoints.updateMe.matchFulfilled),
-    effect(action, { dispatch }) {
-      dispatch(memberUpdated(toSessionMember(action.payload as User)));
-    },
+    matcher: api.endpoints.getMe.matchFulfilled,
+    effect: ({ payload }, { dispatch }) => void dispatch(memberUpdated(toSessionMember(payload))),
+  });
+
+  startListening({
+    matcher: api.endpoints.updateMe.matchFulfilled,
+    effect: ({ payload }, { dispatch }) => void dispatch(memberUpdated(toSessionMember(payload))),
   });
 
   startListening({

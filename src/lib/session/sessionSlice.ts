@@ -12,7 +12,7 @@ export interface Session {
   member: SessionMember;
 }
 
-export interface SessionState {
+interface SessionState {
   current: Session | null;
   /** A session whose token the server did not recognize. Its recovery code may still be valid. */
   refused: Session | null;

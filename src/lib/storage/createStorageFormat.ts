@@ -5,7 +5,7 @@ export class StorageReadError extends Error {
   override name = 'StorageReadError';
 }
 
-export interface StorageFormat<Value> {
+interface StorageFormat<Value> {
   serialize(value: Value): string;
   /** Throws `StorageReadError` unless `text` has this format's version and matches its schema. */
   parse(text: string): Value;

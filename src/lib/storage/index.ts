@@ -1,3 +1,3 @@
 export { createSerialExecutor, type SerialExecutor } from './createSerialExecutor';
-export { createStorageFormat, StorageReadError, type StorageFormat } from './createStorageFormat';
+export { createStorageFormat } from './createStorageFormat';
 export { createStoredValue, type StoredValue } from './createStoredValue';

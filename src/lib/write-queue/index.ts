@@ -1,7 +1,7 @@
 export { discardItem, retryItem } from './itemActions';
 export { startWriteQueueListeners } from './queueListeners';
-export { loadWriteQueue } from './queueStorage';
-export { submitWrite } from './submitWrite';
+export { discardUnreadableQueue, loadWriteQueue } from './queueStorage';
+export { type SubmitOptions, submitWrite } from './submitWrite';
 export { useQueueItems } from './useQueueItems';
 export {
   hasKind,
@@ -10,8 +10,7 @@ export {
   selectQueueItems,
   selectStoredItems,
   writeQueueSlice,
-  type WriteResult,
   writeSent,
 } from './writeQueueSlice';
 export { getPhotoNames } from './writes';
-export type { Write, WriteKind, WriteOf, WriteResponse } from './writes';
+export type { Write, WriteOf, WriteResponse } from './writes';

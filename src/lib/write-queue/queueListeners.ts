@@ -10,17 +10,19 @@ import { discardItem } from './itemActions';
 import { getRetryDelayMs } from './retryPolicy';
 import { attemptFinished, type QueueItem, selectQueueItems } from './writeQueueSlice';
 
-function selectNextItem(state: RootState): QueueItem | undefined {
-  return selectIsOnline(state)
-    ? selectQueueItems(state).find(({ failure }) => failure === null)
-    : undefined;
+function selectPendingItems(state: RootState): QueueItem[] {
+  return selectQueueItems(state).filter(({ failure }) => failure === null);
 }
 
-/** A new item ends a backoff too, because its form is waiting for a result. */
+function selectNextItem(state: RootState): QueueItem | undefined {
+  return selectIsOnline(state) ? selectPendingItems(state)[0] : undefined;
+}
+
+/** A new or retried item ends a backoff too, because the member is waiting for its result. */
 function shouldEndBackoff(action: UnknownAction, state: RootState, previous: RootState): boolean {
   return (
     isAnyOf(appResumed, connectionRestored, signedIn)(action) ||
-    selectQueueItems(state).length > selectQueueItems(previous).length
+    selectPendingItems(state).length > selectPendingItems(previous).length
   );
 }
 

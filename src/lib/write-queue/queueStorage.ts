@@ -24,12 +24,23 @@ const storedQueue = createStoredValue<QueueItem[]>({
   ),
 });
 
-/** Reads the stored queue. If that fails the store keeps no items, which prevents any update. */
-export function loadWriteQueue(): AppThunk<Promise<void>> {
+/** Resolves to whether the stored queue could be read. Until then, every update is refused. */
+export function loadWriteQueue(): AppThunk<Promise<boolean>> {
   return (dispatch, _getState, { runQueueUpdate }) =>
     runQueueUpdate(async () => {
       const items = await storedQueue.read().catch(() => undefined);
       if (items !== undefined) dispatch(queueStored(items ?? []));
+      return items !== undefined;
+    });
+}
+
+/** Replaces a queue that cannot be read with an empty one. The member must have confirmed it. */
+export function discardUnreadableQueue(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { runQueueUpdate }) =>
+    runQueueUpdate(async () => {
+      if (selectStoredItems(getState()) !== null) return;
+      await storedQueue.remove();
+      dispatch(queueStored([]));
     });
 }
 

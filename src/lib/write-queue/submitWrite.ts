@@ -49,17 +49,24 @@ function waitForResult(itemId: string): AppThunk<Promise<WriteResult>> {
     });
 }
 
+export interface SubmitOptions {
+  /** The failed item that the write replaces. After a refusal it stays, with the new content. */
+  failedItemId?: string;
+  /** Runs as soon as the write is on disk. */
+  onQueued?: () => void;
+  /** Awaited before a refused write leaves the disk, so that the caller can store it elsewhere. */
+  onRefused?: () => Promise<void>;
+}
+
 /**
  * Stores `write` in the queue and, if online, waits for the server's answer. Never rejects.
  *
  * After `sent` or `pending` the queue owns the write's photos. After `refused` the caller still
- * holds the input, so the write is not queued, unless it replaced the failed item `failedItemId`:
- * that item then stays failed, with the new content. `onQueued` runs as soon as the write is on disk.
+ * holds the input, so the write does not stay in the queue.
  */
 export function submitWrite<Submitted extends Write>(
   write: Submitted,
-  failedItemId?: string,
-  onQueued?: () => void,
+  { failedItemId, onQueued, onRefused }: SubmitOptions = {},
 ): AppThunk<Promise<WriteResult<Submitted['kind']>>> {
   return async (dispatch, getState) => {
     const accountKey = selectAccountKey(getState());
@@ -80,7 +87,10 @@ export function submitWrite<Submitted extends Write>(
       if (!selectIsOnline(getState())) return { status: 'pending' };
 
       const result = await dispatch(waitForResult(item.id));
-      if (result.status === 'refused' && !failedItemId) await dispatch(removeItem(item.id));
+      if (result.status === 'refused' && !failedItemId) {
+        await onRefused?.();
+        await dispatch(removeItem(item.id));
+      }
       return result as WriteResult<Submitted['kind']>;
     } catch (error) {
       return { status: 'refused', error: toApiError(error) };

@@ -34,6 +34,8 @@ const FAULTS = {
   droppedResponse: (send) => send().then(() => Promise.reject(createNetworkError())),
   internalError: () => rejectWithStatus(500),
   unavailable: () => rejectWithStatus(503),
+  proxyPage: async () => ({ status: 200, headers: {}, data: '<h1>Wi-Fi</h1>' }),
+  internalErrorAfterCommit: (send) => send().then(() => rejectWithStatus(500)),
   gatewayErrorAfterCommit: (send) => send().then(() => rejectWithStatus(502)),
 };
 
@@ -78,12 +80,13 @@ async function runSchedule(steps, faultNames) {
     }
     await jest.advanceTimersByTimeAsync(MAX_BACKOFF_MS + RESPONSE_DELAY_MS);
   }
+  const leftovers = [...harness.getItems(), ...photos.storedNames];
   harness.stop();
   jest.clearAllTimers();
   jest.clearAllMocks();
 
   const actualRows = harness.server.rows.map(({ body, photoNames }) => ({ body, photoNames }));
-  return { actualRows, expectedRows, retriedBodies };
+  return { actualRows, expectedRows, retriedBodies, leftovers };
 }
 
 test('every write arrives once, with its photos, and in order unless it failed first', async () => {
@@ -94,13 +97,17 @@ test('every write arrives once, with its photos, and in order unless it failed f
       array(stepArbitrary, { minLength: 3, maxLength: 12, size: 'max' }),
       array(constantFrom(...Object.keys(FAULTS)), { maxLength: 20, size: 'max' }),
       async (steps, faultNames) => {
-        const { actualRows, expectedRows, retriedBodies } = await runSchedule(steps, faultNames);
+        const { actualRows, expectedRows, retriedBodies, leftovers } = await runSchedule(
+          steps,
+          faultNames,
+        );
         const sortRows = (rows) =>
           rows.toSorted((first, second) => first.body.localeCompare(second.body));
         const omitRetriedRows = (rows) => rows.filter(({ body }) => !retriedBodies.has(body));
 
         expect(sortRows(actualRows)).toEqual(sortRows(expectedRows));
         expect(omitRetriedRows(actualRows)).toEqual(omitRetriedRows(expectedRows));
+        expect(leftovers).toEqual([]);
       },
     ),
     { numRuns: 1_000, seed: 20270108 },

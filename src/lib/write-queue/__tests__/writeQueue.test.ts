@@ -87,6 +87,15 @@ describe('submitting', () => {
     expect(countStoredPhotos()).toBe(1);
   });
 
+  test('a refused write stays on disk until onRefused has finished', async () => {
+    failRequests('POST /posts', createResponseError(422, 'contact_details_detected'));
+
+    void harness.submit(createPostWrite('Only copy'), { onRefused: () => new Promise(() => {}) });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await AsyncStorage.getItem('writeQueue')).toContain('Only copy');
+  });
+
   test('a full queue refuses the new write and keeps the others', async () => {
     await submitOffline(createCommentWrite('가'.repeat(399_000)));
 
@@ -196,6 +205,13 @@ describe('retries', () => {
     expect(harness.getBodies()).toEqual(['B']);
   });
 
+  test("a proxy's page with status 200 does not acknowledge the item", async () => {
+    harness.device.intercept = async () => ({ status: 200, headers: {}, data: '<h1>Wi-Fi</h1>' });
+
+    expect(await harness.submit(createCommentWrite('A'))).toEqual({ status: 'pending' });
+    expect(harness.getItems()).toMatchObject([{ failure: null }]);
+  });
+
   test('a 503 never fails the item', async () => {
     failRequests('POST /comments', createResponseError(503, 'service_unavailable'), 12);
 
@@ -216,10 +232,21 @@ describe('failed items', () => {
     expect(harness.getBodies()).toEqual(['A']);
   });
 
+  test("Retry does not wait for another item's backoff", async () => {
+    const item = await createFailedItem(createPostWrite('A'));
+    failRequests('POST /comments', createResponseError(503, 'service_unavailable'), Infinity);
+    await harness.submit(createCommentWrite('B'));
+
+    await harness.store.dispatch(retryItem(item));
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(harness.getBodies()).toEqual(['A']);
+  });
+
   test('an edit replaces the item', async () => {
     const item = await createFailedItem(createPostWrite('A'));
 
-    await harness.submit(createPostWrite('Edited'), item.id);
+    await harness.submit(createPostWrite('Edited'), { failedItemId: item.id });
 
     expect(harness.getBodies()).toEqual(['Edited']);
     expect(harness.getItems()).toEqual([]);

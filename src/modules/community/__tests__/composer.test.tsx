@@ -1,10 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { enterText, fillPost, fillReview, submitPost } from '../../../../tests/support/community';
+import {
+  doubleTap,
+  enterText,
+  fillPost,
+  fillReview,
+  submitPost,
+} from '../../../../tests/support/community';
 import { confirmDialog, pressButton } from '../../../../tests/support/interactions';
 import { selectPickerOption } from '../../../../tests/support/picker';
-import { getNickname, getRequests, refuseRoute, renderCommunity } from './renderCommunity';
+import {
+  delayResponses,
+  getNickname,
+  getRequests,
+  refuseRoute,
+  renderCommunity,
+} from './renderCommunity';
 
 // Without the delay, a test can assert that no request follows a given input.
 jest.mock('@/lib/useDebouncedValue', () => ({ useDebouncedValue: (value) => value }));
@@ -17,14 +29,6 @@ async function renderComposer(params = { board: 'free' }) {
 
 async function findDraftKey() {
   return (await AsyncStorage.getAllKeys()).find((key) => key.startsWith('postDraft:'));
-}
-
-/** Delays every request until the returned function is called. */
-function holdRequests(app) {
-  let resolveDelay;
-  const delay = new Promise((resolve) => (resolveDelay = resolve));
-  app.intercept = (_request, send) => delay.then(send);
-  return async () => resolveDelay();
 }
 
 /** Queues a post with a photo offline, which the server then refuses. */
@@ -112,15 +116,36 @@ describe('form', () => {
     expect(app.services.photos.storedNames.size).toBe(0);
   });
 
+  test('a double tap queues one post', async () => {
+    const app = await renderComposer();
+    await app.setOnline(false);
+    await fillPost();
+
+    await doubleTap('composer-submit');
+
+    expect(await screen.findAllByTestId('queued-post')).toHaveLength(1);
+  });
+
+  test('a photo that the server cannot read is reported', async () => {
+    const app = await renderComposer();
+    refuseRoute(app, 'POST /images', 422, 'invalid_image');
+    await fillPost();
+    await pressButton('Add photos');
+
+    await submitPost();
+
+    expect(await screen.findByText(/A photo couldn't be read/)).toBeVisible();
+  });
+
   test('going back while the post is being sent keeps the form open for a refusal', async () => {
     const app = await renderComposer();
     refuseRoute(app, 'POST /posts', 422, 'validation_failed');
-    const releaseRequests = holdRequests(app);
+    const releaseResponse = delayResponses(app, 'POST /posts');
     await fillPost();
     await submitPost();
 
     await app.goBack();
-    await act(releaseRequests);
+    await act(releaseResponse);
 
     expect(await screen.findByText('Check what you entered.')).toBeVisible();
     expect(app.getCurrentRoute().name).toBe('Composer');
@@ -128,12 +153,12 @@ describe('form', () => {
 
   test('a sent post replaces the form even below another screen', async () => {
     const app = await renderComposer();
-    const releaseRequests = holdRequests(app);
+    const releaseResponse = delayResponses(app, 'POST /posts');
     await fillPost();
     await submitPost();
 
     await app.navigate('LaborRights');
-    await act(releaseRequests);
+    await act(releaseResponse);
     await screen.findByText(/^Posted/);
     await app.goBack();
 

@@ -148,6 +148,18 @@ test('the feed is read-only for a suspended member', async () => {
   expect(screen.queryByLabelText('Write a post')).toBeNull();
 });
 
+test('writing is offered again once GET /me reports the account as active', async () => {
+  const app = await renderCommunity({ account: 'suspended' });
+  await screen.findByTestId('suspension-notice');
+  await app.setOnline(false);
+  app.fakeApi.data.accounts.find(({ kind }) => kind === 'suspended').user.status = 'active';
+
+  await app.setOnline(true);
+
+  expect(await screen.findByLabelText('Write a post')).toBeVisible();
+  expect(screen.queryByTestId('suspension-notice')).toBeNull();
+});
+
 test('the tip-off board links to the rights guide', async () => {
   const app = await renderCommunity();
   await selectRadio('Tip-off');

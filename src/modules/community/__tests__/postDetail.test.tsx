@@ -2,6 +2,7 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import {
   deleteOpenPost,
+  doubleTap,
   enterText,
   sendComment,
   submitPost,
@@ -14,6 +15,7 @@ import {
 } from '../../../../tests/support/onboarding';
 import {
   createComment,
+  delayResponses,
   getNickname,
   getRequests,
   POST_ID,
@@ -56,6 +58,40 @@ describe('comments', () => {
 
     expect(await screen.findByText('Remove contact details.')).toBeVisible();
     expect(screen.getByTestId('comment-input')).toHaveDisplayValue('010-1234-5678');
+  });
+
+  test('a double tap queues one comment', async () => {
+    const app = await renderPostDetail();
+    await app.setOnline(false);
+    await enterText('comment-input', 'Thanks');
+
+    await doubleTap('comment-send');
+
+    expect(await screen.findAllByTestId('queued-comment')).toHaveLength(1);
+  });
+
+  test('going back while a comment is being sent keeps the post open for a refusal', async () => {
+    const app = await renderPostDetail();
+    refuseRoute(app, 'POST /comments', 422, 'contact_details_detected');
+    const releaseResponse = delayResponses(app, 'POST /comments');
+    await sendComment('010-1234-5678');
+
+    await app.goBack();
+    await act(releaseResponse);
+
+    expect(await screen.findByText('Remove contact details.')).toBeVisible();
+    expect(app.getCurrentRoute().name).toBe('PostDetail');
+  });
+
+  test("a sent comment raises the feed row's count without a refetch of the feed", async () => {
+    const app = await renderPostDetail({ board: 'review' });
+    await sendComment('Thanks');
+    await screen.findByText('1 comment');
+
+    await app.goBack();
+
+    expect(await screen.findByLabelText('1 comment')).toBeVisible();
+    expect(getRequests(app, 'GET /posts')).toHaveLength(1);
   });
 
   test('a comment of 1,001 characters is not sent', async () => {

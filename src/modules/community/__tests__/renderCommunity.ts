@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeComment, createFakePost } from '../../../../dev/fake-api/communityContent';
 import { FakeApiError } from '../../../../dev/fake-api/responses';
@@ -57,4 +58,18 @@ export function refuseRoute(app, route, ...errorArguments) {
 
 export function getRequests(app, route) {
   return app.requests.filter((request) => request.route === route);
+}
+
+/** The server handles `delayedRoute` at once; its responses arrive when the result is called. */
+export function delayResponses(app, delayedRoute) {
+  let resolveDelay;
+  const delay = new Promise((resolve) => (resolveDelay = resolve));
+  app.intercept = ({ route }, send) => send().finally(() => route === delayedRoute && delay);
+  return async () => resolveDelay();
+}
+
+export function waitForEmptyQueue() {
+  return waitFor(async () =>
+    expect(JSON.parse(await AsyncStorage.getItem('writeQueue')).data).toEqual([]),
+  );
 }

@@ -18,6 +18,7 @@ import { formatInteger } from '@/lib/money';
 import { useAppDispatch } from '@/lib/redux';
 import { useIsSuspended } from '@/lib/session';
 import { countCodePoints, normalizeText } from '@/lib/text';
+import { useSingleFlight } from '@/lib/useSingleFlight';
 import { type QueueItem, submitWrite } from '@/lib/write-queue';
 import { useRequireMember } from '@/modules/auth';
 import { sizes, spacing } from '@/theme';
@@ -65,14 +66,16 @@ export function CommentForm({
   const { isDirty, isSubmitting } = formState;
   useDiscardGuard(isDirty, isSubmitting);
 
-  const sendComment = handleSubmit(async ({ body }) => {
+  async function sendComment({ body }: { body: string }): Promise<void> {
     const comment = { postId, body: normalizeText(body) };
     const result = await dispatch(
-      submitWrite({ kind: 'createComment', comment }, failedItem?.id, onQueued),
+      submitWrite({ kind: 'createComment', comment }, { failedItemId: failedItem?.id, onQueued }),
     );
     if (result.status === 'refused') setError('body', { message: describeError(result.error) });
     else reset();
-  });
+  }
+
+  const submitForm = useSingleFlight(handleSubmit(sendComment));
 
   async function cancelEditing(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) onCancel?.();
@@ -111,7 +114,7 @@ export function CommentForm({
         variant="filled"
         label={t('community.comments.send')}
         disabled={isSubmitting}
-        onPress={() => requireMember(sendComment)}
+        onPress={() => requireMember(submitForm)}
         testID="comment-send"
       />
     </View>

@@ -10,7 +10,8 @@ interface DraftAutosave {
   hasUnsavedInput: boolean;
   /** Removes the draft and stops saving, once the write queue holds the post. */
   suspendAutosave(): void;
-  resumeAutosave(): void;
+  /** Resolves once the form's input is stored as the draft again. */
+  resumeAutosave(): Promise<void>;
 }
 
 /** Selecting a board is not input worth restoring. */
@@ -58,7 +59,7 @@ export function useDraftAutosave(
     },
     resumeAutosave() {
       isSuspendedRef.current = false;
-      void saveDraft(form.getValues());
+      return saveDraft(form.getValues());
     },
   };
 }

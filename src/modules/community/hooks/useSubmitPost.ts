@@ -4,17 +4,14 @@ import { useDiscardGuard, useToast } from '@/components/ui';
 import type { ApiError } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useAppDispatch } from '@/lib/redux';
-import { submitWrite, type WriteOf } from '@/lib/write-queue';
+import { type SubmitOptions, submitWrite, type WriteOf } from '@/lib/write-queue';
 
 import { boardSelected } from '../services/communitySlice';
 import type { PostForm } from './usePostForm';
 
-interface SubmitPostOptions {
+interface SubmitPostOptions extends SubmitOptions {
   /** Asks for confirmation before the screen is left without submitting. */
   hasUnsavedInput: boolean;
-  /** The failed queue item that the write replaces. */
-  failedItemId?: string;
-  onQueued?: () => void;
 }
 
 type SubmitPost = (write: WriteOf<'createPost' | 'updatePost'>) => Promise<ApiError | null>;
@@ -22,7 +19,7 @@ type SubmitPost = (write: WriteOf<'createPost' | 'updatePost'>) => Promise<ApiEr
 /** Returns a function that submits a post and leaves the form, or resolves to the refusal. */
 export function useSubmitPost(
   form: PostForm,
-  { hasUnsavedInput, failedItemId, onQueued }: SubmitPostOptions,
+  { hasUnsavedInput, ...submitOptions }: SubmitPostOptions,
 ): SubmitPost {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -31,7 +28,7 @@ export function useSubmitPost(
   const allowLeave = useDiscardGuard(hasUnsavedInput, form.formState.isSubmitting);
 
   return async (write) => {
-    const result = await dispatch(submitWrite(write, failedItemId, onQueued));
+    const result = await dispatch(submitWrite(write, submitOptions));
     if (result.status === 'refused') return result.error;
 
     if (write.kind === 'createPost') dispatch(boardSelected(write.post.board));

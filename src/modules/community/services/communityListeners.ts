@@ -6,44 +6,50 @@ import { type Write, type WriteResponse, writeSent } from '@/lib/write-queue';
 import { deleteUnqueuedPhotos } from './deleteUnqueuedPhotos';
 import { createDraftStorage } from './draftStorage';
 import {
-  insertCommentRow,
-  insertPostRow,
+  insertComment,
+  insertPost,
   refetchPost,
-  removeCommentRow,
-  removePostRows,
-  toPostSummary,
-  updatePostDetail,
-  updatePostRows,
+  removeAuthorContent,
+  removeComment,
+  removePost,
+  replacePost,
+  updatePostCounts,
 } from './postCache';
 
-/** Applies an acknowledged write to the loaded data, which then is right even if a refetch fails. */
+/** No refetch follows a like, so it is applied again over each response that may predate it. */
+function applyLike(postId: string, likeState: WriteResponse<'setLike'>): AppThunk {
+  return (dispatch) => {
+    const updateLike = (): void => dispatch(updatePostCounts(postId, likeState));
+    updateLike();
+    for (const query of dispatch(api.util.getRunningQueriesThunk())) void query.then(updateLike);
+  };
+}
+
+/** Applies an acknowledged write to loaded and cached data, which then is right without a refetch. */
 function applySentWrite(write: Write, response: unknown): AppThunk {
   return (dispatch) => {
     switch (write.kind) {
       case 'createPost':
-        dispatch(insertPostRow(response as WriteResponse<'createPost'>));
+        dispatch(insertPost(response as WriteResponse<'createPost'>));
         break;
-      case 'updatePost': {
-        const post = response as WriteResponse<'updatePost'>;
-        dispatch(updatePostDetail(post.id, post));
-        dispatch(updatePostRows(post.id, toPostSummary(post)));
+      case 'updatePost':
+        dispatch(replacePost(response as WriteResponse<'updatePost'>));
         break;
-      }
       case 'deletePost':
-        dispatch(removePostRows(write.postId));
+        dispatch(removePost(write.postId));
         break;
-      case 'setLike': {
-        const likeState = response as WriteResponse<'setLike'>;
-        dispatch(updatePostDetail(write.postId, likeState));
-        dispatch(updatePostRows(write.postId, likeState));
+      case 'setLike':
+        dispatch(applyLike(write.postId, response as WriteResponse<'setLike'>));
         break;
-      }
       case 'createComment':
-        dispatch(insertCommentRow(response as WriteResponse<'createComment'>));
+        dispatch(insertComment(response as WriteResponse<'createComment'>));
         void dispatch(refetchPost(write.comment.postId));
         break;
       case 'deleteComment':
-        dispatch(removeCommentRow(write.commentId));
+        dispatch(removeComment(write.commentId));
+        break;
+      case 'createBlock':
+        dispatch(removeAuthorContent(write.nickname));
         break;
     }
   };
@@ -59,7 +65,7 @@ export function startCommunityListeners(startListening: StartListening): void {
   startListening({
     matcher: api.endpoints.getPost.matchFulfilled,
     effect({ payload: { id, commentCount, likeCount, isLiked } }, { dispatch }) {
-      dispatch(updatePostRows(id, { commentCount, likeCount, isLiked }));
+      dispatch(updatePostCounts(id, { commentCount, likeCount, isLiked }));
     },
   });
 

@@ -1,6 +1,9 @@
 import type { Comment, PostSummary } from '@/lib/api';
 import type { RootState } from '@/lib/redux';
-import { hasKind, type QueueItem, selectQueueItems } from '@/lib/write-queue';
+import { selectMember } from '@/lib/session';
+import { hasKind, type QueueItem, selectQueueItems, selectStoredItems } from '@/lib/write-queue';
+
+import type { Board } from './boards';
 
 /** Selects the latest queued edit or deletion of a post. */
 export function selectPostChange(state: RootState, postId: string): QueueItem | undefined {
@@ -23,9 +26,25 @@ export function selectQueuedLike(state: RootState, postId: string): boolean | un
     .findLast(({ write }) => write.postId === postId)?.write.isLiked;
 }
 
-/** Selects every item except likes, which are never shown as pending or failed. */
+/** Likes are never shown as pending or failed. */
+function omitLikes(items: QueueItem[]): QueueItem[] {
+  return items.filter(({ write }) => write.kind !== 'setLike');
+}
+
 export function selectUnsentItems(state: RootState): QueueItem[] {
-  return selectQueueItems(state).filter(({ write }) => write.kind !== 'setLike');
+  return omitLikes(selectQueueItems(state));
+}
+
+/** Counts the failed items other than the new posts of `board`, which its feed lists. */
+export function selectUnlistedFailureCount(state: RootState, board: Board): number {
+  return selectQueueItems(state).filter(
+    ({ write, failure }) => failure && (write.kind !== 'createPost' || write.post.board !== board),
+  ).length;
+}
+
+/** Counts the items that wait for a sign-in after the session was lost. */
+export function selectPausedItemCount(state: RootState): number {
+  return selectMember(state) ? 0 : omitLikes(selectStoredItems(state) ?? []).length;
 }
 
 /**

@@ -36,7 +36,7 @@ export function useAlertPrefsEditor(savedPrefs: AlertPrefs): AlertPrefsEditor {
       const result = await dispatch(
         submitWrite(
           { kind: 'updateAlertPrefs', alertPrefs: { ...alertPrefs, ...changes } },
-          latestItem?.failure ? latestItem.id : undefined,
+          { failedItemId: latestItem?.failure ? latestItem.id : undefined },
         ),
       );
       setActiveSaveCount((count) => count - 1);

@@ -47,7 +47,7 @@ export const common = {
   keepEditing: 'Keep editing',
   queue: {
     pending: 'Pending',
-    pendingHint: 'It will be sent when you have a signal.',
+    pendingHint: 'It will be sent automatically.',
     failed: 'Not sent',
     discardTitle: 'Discard this?',
     discardMessage: "It wasn't sent, and you can't get it back.",

@@ -153,6 +153,13 @@ export const community = {
     title: 'Unsent items',
     notice: { one: "%{count} item couldn't be sent.", other: "%{count} items couldn't be sent." },
     open: 'See why',
+    signedOut: {
+      one: "You've been signed out. Sign in to the same account to send %{count} waiting item.",
+      other: "You've been signed out. Sign in to the same account to send %{count} waiting items.",
+    },
+    discardUnreadableTitle: 'Discard your unsent items?',
+    discardUnreadableMessage:
+      "They still can't be read. If you discard them, you can write again. Your work log isn't affected.",
     empty: 'Nothing is waiting to be sent',
     kinds: {
       createPost: 'New post',
@@ -175,6 +182,9 @@ export const community = {
   apiErrors: {
     post_hidden: 'This post is hidden.',
     author_blocked: 'You blocked the author of this post.',
+    invalid_image: "A photo couldn't be read. Remove it or choose another one.",
+    image_too_large: 'A photo is too large. Remove it or choose another one.',
+    payload_too_large: 'This is too large to send. Remove a photo and try again.',
     image_not_found: "A photo couldn't be attached. Remove it and add it again.",
   },
 };

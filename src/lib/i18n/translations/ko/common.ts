@@ -49,7 +49,7 @@ export const common: typeof english = {
   keepEditing: '계속 쓰기',
   queue: {
     pending: '전송 대기',
-    pendingHint: '인터넷이 연결되면 알아서 보내요.',
+    pendingHint: '그대로 두면 알아서 보내요.',
     failed: '보내지 못했어요',
     discardTitle: '이 내용을 버릴까요?',
     discardMessage: '아직 보내지 않은 내용이고, 버리면 되살릴 수 없어요.',

@@ -158,6 +158,13 @@ export const community: typeof english = {
       other: '보내지 못한 내용이 %{count}개 있어요.',
     },
     open: '이유 보기',
+    signedOut: {
+      one: '로그인이 풀렸어요. 같은 계정으로 다시 로그인하면 못 보낸 내용 %{count}개를 보낼게요.',
+      other: '로그인이 풀렸어요. 같은 계정으로 다시 로그인하면 못 보낸 내용 %{count}개를 보낼게요.',
+    },
+    discardUnreadableTitle: '보내지 못한 내용을 버릴까요?',
+    discardUnreadableMessage:
+      '다시 해 봐도 읽을 수 없어요. 버리면 다시 글을 쓸 수 있어요. 근무 기록은 그대로 남아요.',
     empty: '보낼 내용이 남아 있지 않아요',
     kinds: {
       createPost: '새 글',
@@ -180,6 +187,9 @@ export const community: typeof english = {
   apiErrors: {
     post_hidden: '숨겨진 글이에요.',
     author_blocked: '내가 차단한 사람의 글이에요.',
+    invalid_image: '읽을 수 없는 사진이 있어요. 빼거나 다른 사진을 골라 주세요.',
+    image_too_large: '너무 큰 사진이 있어요. 빼거나 다른 사진을 골라 주세요.',
+    payload_too_large: '용량이 너무 커서 보낼 수 없어요. 사진을 빼고 다시 해 보세요.',
     image_not_found: '사진을 붙이지 못했어요. 사진을 빼고 다시 넣어 주세요.',
   },
 };

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui';
-import type { ApiError } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 
 import { useDraftAutosave } from '../../hooks/useDraftAutosave';
@@ -18,7 +17,7 @@ interface DraftEditorProps {
   privateSiteName?: string;
 }
 
-/** Edits a new post, which is stored either as the draft or in the write queue, never in both. */
+/** Edits a new post, which is on disk at all times: as the draft or in the write queue. */
 export function DraftEditor({ draft, blankValues, privateSiteName }: DraftEditorProps): ReactNode {
   const { t } = useTranslation();
   const form = usePostForm(draft.values ?? blankValues);
@@ -27,13 +26,11 @@ export function DraftEditor({ draft, blankValues, privateSiteName }: DraftEditor
     draft.isUnreadable ? null : draft.storage,
     blankValues,
   );
-  const submitPost = useSubmitPost(form, { hasUnsavedInput, onQueued: suspendAutosave });
-
-  async function submitDraft(values: PostFormValues): Promise<ApiError | null> {
-    const refusal = await submitPost(toCreatePostWrite(values));
-    if (refusal) resumeAutosave();
-    return refusal;
-  }
+  const submitPost = useSubmitPost(form, {
+    hasUnsavedInput,
+    onQueued: suspendAutosave,
+    onRefused: resumeAutosave,
+  });
 
   function renderNotice(): ReactNode {
     const action = {
@@ -49,7 +46,7 @@ export function DraftEditor({ draft, blankValues, privateSiteName }: DraftEditor
   return (
     <PostFormView
       form={form}
-      onSubmit={submitDraft}
+      onSubmit={(values) => submitPost(toCreatePostWrite(values))}
       privateSiteName={privateSiteName}
       notice={renderNotice()}
     />

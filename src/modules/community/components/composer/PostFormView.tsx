@@ -7,6 +7,7 @@ import { Button, DetailScreen, Notice, PickerField } from '@/components/ui';
 import { type ApiError, getRefusedFields, type Post } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useIsSuspended } from '@/lib/session';
+import { useSingleFlight } from '@/lib/useSingleFlight';
 import { useRequireMember } from '@/modules/auth';
 import { spacing } from '@/theme';
 
@@ -72,10 +73,10 @@ export function PostFormView({
     if (refusal) showRefusal(refusal);
   }
 
-  async function submitForm(): Promise<void> {
+  const submitForm = useSingleFlight(async () => {
     await form.handleSubmit(submitValues)();
     revealFirstError();
-  }
+  });
 
   const showInitialRefusal = useEffectEvent(() => {
     if (initialRefusal) showRefusal(initialRefusal);
