@@ -12,9 +12,12 @@ import {
 import { pressButton, pressTestId, selectRadio } from '../support/interactions';
 import { createNetworkError } from '../support/createTestDevice';
 import { renderApp } from '../support/renderApp';
+import { waitForImminentRollover } from '../support/rollover';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = setUpTestServer();
+
+beforeEach(waitForImminentRollover);
 
 async function renderAsNewMember() {
   const member = await server.registerMember();
@@ -32,7 +35,7 @@ async function openNewPost(app, author) {
   return post;
 }
 
-async function writeFreePost({ hasPhoto = false, ...fields }) {
+async function writeFreePost({ hasPhoto = false, ...fields } = {}) {
   await selectRadio('Free');
   await pressButton('Write a post');
   await fillPost(fields);

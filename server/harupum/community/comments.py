@@ -16,7 +16,7 @@ from harupum.core.extensions import db
 from harupum.core.idempotency import erase_stored_response
 from harupum.core.pagination import Page, fetch_page
 from harupum.core.realtime import emit_after_commit
-from harupum.notifications.service import notify_reply
+from harupum.notifications.service import delete_reply_notifications, notify_reply
 from harupum.tickets.service import grant_comment_tickets, revoke_content_tickets
 
 
@@ -68,6 +68,7 @@ def erase_comment(comment: Comment) -> None:
     comment.body = ""
     revoke_content_tickets(comment.id)
     erase_stored_response(comment.id)
+    delete_reply_notifications(comment.id)
 
 
 def erase_post_comments(post_ids: Sequence[UUID]) -> None:
@@ -79,6 +80,7 @@ def erase_post_comments(post_ids: Sequence[UUID]) -> None:
         .returning(Comment.id)
     ).all()
     erase_stored_response(*comment_ids)
+    delete_reply_notifications(*comment_ids)
 
 
 def set_comment_status(
