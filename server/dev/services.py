@@ -29,7 +29,8 @@ def check_services(settings: Settings) -> None:
         with Redis.from_url(settings.redis_url, socket_timeout=2) as redis:
             redis.ping()
     except (RedisError, ValueError):
-        redis_address = urlsplit(settings.redis_url).netloc.rpartition("@")[2]
+        redis_url = urlsplit(settings.redis_url)
+        redis_address = redis_url.netloc.rpartition("@")[2] or redis_url.path
         raise click.ClickException(
             f"Redis is unreachable at {redis_address}. Start it or set REDIS_URL."
         ) from None
