@@ -77,6 +77,10 @@ def register_error_handlers(app: Flask) -> None:
 
 
 def _handle_http_exception(error: HTTPException) -> Response:
+    # The commit runs after the view, where Flask wraps every exception in InternalServerError.
+    cause = getattr(error, "original_exception", None)
+    if isinstance(cause, OperationalError):
+        return _handle_database_outage(cause)
     status = error.code or 500
     code = _CODES_BY_STATUS.get(status, "bad_request")
     headers = {name: value for name, value in error.get_headers() if name != "Content-Type"}

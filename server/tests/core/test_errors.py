@@ -3,6 +3,7 @@ from unittest.mock import Mock
 import pytest
 from sqlalchemy.exc import OperationalError
 
+from harupum.core.extensions import db
 from harupum.tickets import service as ticket_service
 
 
@@ -62,3 +63,11 @@ def test_server_failure_reveals_no_internals(member_client, monkeypatch, excepti
 
     assert (response.status_code, response.json["code"]) == (status, code)
     assert "internal text" not in response.text
+
+
+def test_database_outage_during_the_commit_is_retryable(migrated_app, monkeypatch):
+    monkeypatch.setattr(db.session, "commit", Mock(side_effect=OperationalError("", {}, OSError())))
+
+    response = migrated_app.test_client().get("/health")
+
+    assert (response.status_code, response.json["code"]) == (503, "service_unavailable")
