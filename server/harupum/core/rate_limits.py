@@ -4,6 +4,7 @@ import hmac
 import math
 import time
 from collections.abc import Callable
+from ipaddress import AddressValueError, IPv6Address, IPv6Network
 
 from flask import Flask, Response, request
 from flask_jwt_extended import get_current_user
@@ -14,6 +15,7 @@ from harupum.core.errors import ApiError
 from harupum.core.settings import Settings, get_settings
 
 REDIS_TIMEOUT_SECONDS = 1
+IPV6_PREFIX_LENGTH = 64
 
 
 def _hash_subject(subject: str) -> str:
@@ -22,7 +24,16 @@ def _hash_subject(subject: str) -> str:
 
 
 def _get_address_key() -> str:
-    return _hash_subject(str(request.remote_addr))
+    return _hash_subject(_identify_subscriber(str(request.remote_addr)))
+
+
+def _identify_subscriber(address_text: str) -> str:
+    """Reduce an IPv6 address to its network, because a subscriber can use any address in it."""
+    try:
+        address = IPv6Address(address_text)
+    except AddressValueError:
+        return address_text
+    return str(address.ipv4_mapped or IPv6Network((address, IPV6_PREFIX_LENGTH), strict=False))
 
 
 def _get_member_key() -> str:

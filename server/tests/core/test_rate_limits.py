@@ -29,6 +29,20 @@ def test_limit_does_not_affect_another_address(limited_client):
     assert log_in(limited_client, address="203.0.113.8").status_code == 401
 
 
+def test_ipv4_mapped_address_shares_the_limit_of_its_ipv4_address(limited_client):
+    assert log_in(limited_client, address=f"::ffff:{ADDRESS}").status_code == 429
+
+
+@pytest.mark.parametrize(
+    ("address", "expected_status"), [("2001:db8:0:1::ffff", 429), ("2001:db8:0:2::1", 401)]
+)
+def test_ipv6_limit_applies_per_network(visitor_client, address, expected_status):
+    for host_index in range(10):
+        log_in(visitor_client, address=f"2001:db8:0:1::{host_index}")
+
+    assert log_in(visitor_client, address=address).status_code == expected_status
+
+
 def test_forwarded_address_is_ignored_without_a_trusted_proxy(limited_client):
     assert log_in(limited_client, headers={"X-Forwarded-For": "203.0.113.8"}).status_code == 429
 
