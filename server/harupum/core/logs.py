@@ -1,4 +1,4 @@
-"""Logging that omits IP addresses, query strings and row values, whichever library logs."""
+"""Logging that omits IP addresses, query strings, tokens and row values, whichever library logs."""
 
 import logging
 import re
@@ -6,6 +6,7 @@ import re
 LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s: %(message)s"
 
 _QUERY_STRING = r"(?<=\?)[^\s=?]+=\S*"
+_SESSION_TOKEN = r"\beyJ[\w.-]+"
 _IPV4_ADDRESS = r"\b\d{1,3}(?:\.\d{1,3}){3}\b"
 _FULL_IPV6_ADDRESS = r"\b(?:[0-9a-f]{1,4}:){7}[0-9a-f]{1,4}\b"
 _SHORT_IPV6_ADDRESS = r"(?<![\w:)])[0-9a-f:]{0,34}::[0-9a-f:.]{1,34}(?!\w)"
@@ -17,6 +18,7 @@ _PRIVATE_VALUE = re.compile(
     "|".join(
         [
             _QUERY_STRING,
+            _SESSION_TOKEN,
             _DATABASE_ERROR_VALUES,
             _FULL_IPV6_ADDRESS,
             _SHORT_IPV6_ADDRESS,

@@ -18,6 +18,7 @@ def format_record(**attributes):
         ("Invalid request from ip=203.0.113.7: x", "Invalid request from ip=[redacted]: x"),
         ("peer 2001:db8::7 closed", "peer [redacted] closed"),
         ("peer 2001:db8:0:1:2:3:4:5 closed", "peer [redacted] closed"),
+        ("Invalid HTTP Header: Bearer eyJhbGci.eyJzdWIi.c2-_ln", "Bearer [redacted]"),
         ("retry at 18:00:00 with %(id)s::UUID", "retry at 18:00:00 with %(id)s::UUID"),
     ],
 )
