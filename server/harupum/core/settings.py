@@ -52,9 +52,11 @@ def load_settings(environment: Mapping[str, str]) -> Settings:
         raise SettingsError(f"Missing required environment variables: {', '.join(missing_names)}.")
     if len(variables["JWT_SECRET_KEY"]) < MIN_SECRET_LENGTH:
         raise SettingsError(f"JWT_SECRET_KEY must have at least {MIN_SECRET_LENGTH} characters.")
+    if not variables["REDIS_URL"].startswith(("redis://", "rediss://")):
+        raise SettingsError("REDIS_URL must have the form redis://:password@host:port/0.")
     return Settings(
         database_url=_parse_database_url(variables["DATABASE_URL"]),
-        database_pool_size=_read_integer(variables, "DATABASE_POOL_SIZE", default=10),
+        database_pool_size=_read_integer(variables, "DATABASE_POOL_SIZE", default=10, minimum=2),
         redis_url=variables["REDIS_URL"],
         jwt_secret_key=variables["JWT_SECRET_KEY"],
         upload_directory=Path(variables["UPLOAD_DIRECTORY"]).resolve(),
@@ -91,10 +93,12 @@ def _parse_database_url(text: str) -> URL:
     return url.set(drivername="postgresql+psycopg")
 
 
-def _read_integer(variables: Mapping[str, str], name: str, *, default: int) -> int:
+def _read_integer(
+    variables: Mapping[str, str], name: str, *, default: int, minimum: int = 0
+) -> int:
     text = variables.get(name, str(default))
-    if not text.isdecimal():
-        raise SettingsError(f"{name} must be a non-negative integer, not {text!r}.")
+    if not text.isdecimal() or int(text) < minimum:
+        raise SettingsError(f"{name} must be an integer of at least {minimum}, not {text!r}.")
     return int(text)
 
 

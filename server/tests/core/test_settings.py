@@ -21,6 +21,8 @@ def test_every_missing_variable_is_named():
         ("JWT_SECRET_KEY", "short"),
         ("DATABASE_URL", "sqlite:///harupum.db"),
         ("DATABASE_URL", "harupum"),
+        ("DATABASE_POOL_SIZE", "0"),
+        ("REDIS_URL", "redis.example:6379"),
         ("TRUSTED_PROXY_COUNT", "-1"),
         ("RATELIMIT_ENABLED", "maybe"),
     ],
