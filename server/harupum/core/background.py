@@ -1,5 +1,6 @@
 """Celery integration: every task runs in an application context and one transaction."""
 
+import ssl
 from datetime import timedelta
 from typing import Any, NamedTuple
 
@@ -56,5 +57,8 @@ def init_celery(app: Flask, settings: Settings, periodic_tasks: list[PeriodicTas
             for task, schedule in periodic_tasks
         },
     )
+    if settings.redis_url.startswith("rediss://"):
+        # By default Celery accepts any certificate.
+        celery_app.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
     celery_app.set_default()
     app.extensions["celery"] = celery_app

@@ -1,27 +1,42 @@
 """Mail to the operator. Members have no email address."""
 
 import logging
+import ssl
+from smtplib import SMTP
 from typing import Protocol
 
 from celery import shared_task
-from celery.exceptions import SoftTimeLimitExceeded
 from flask import current_app
-from flask_mail import Message
+from flask_mail import Connection, Message
 
 from harupum.core.background import enqueue_after_commit
-from harupum.core.extensions import mail
 from harupum.core.settings import get_settings
 
 logger = logging.getLogger(__name__)
+
+SMTP_TIMEOUT_SECONDS = 30
 
 
 class MailSender(Protocol):
     def send_mail(self, recipient: str, subject: str, body: str) -> None: ...
 
 
+class VerifiedConnection(Connection):
+    """Flask-Mail's own connection has no timeout and accepts any certificate."""
+
+    def configure_host(self) -> SMTP:
+        host = SMTP(self.mail.server, self.mail.port, timeout=SMTP_TIMEOUT_SECONDS)
+        if self.mail.use_tls:
+            host.starttls(context=ssl.create_default_context())
+        if self.mail.username and self.mail.password:
+            host.login(self.mail.username, self.mail.password)
+        return host
+
+
 class SmtpMailSender:
     def send_mail(self, recipient: str, subject: str, body: str) -> None:
-        mail.send(Message(subject=subject, recipients=[recipient], body=body))
+        with VerifiedConnection(current_app.extensions["mail"]) as connection:
+            connection.send(Message(subject=subject, recipients=[recipient], body=body))
 
 
 def mail_operator(subject: str, body: str) -> None:
@@ -29,13 +44,7 @@ def mail_operator(subject: str, body: str) -> None:
     enqueue_after_commit(send_operator_mail, subject, body)
 
 
-# Flask-Mail has no SMTP timeout, so the time limit ends a stalled connection.
-@shared_task(
-    soft_time_limit=60,
-    autoretry_for=(OSError, SoftTimeLimitExceeded),
-    retry_backoff=30,
-    max_retries=10,
-)
+@shared_task(autoretry_for=(OSError,), retry_backoff=30, max_retries=10)
 def send_operator_mail(subject: str, body: str) -> None:
     recipient = get_settings().operator_email
     if recipient is None:
