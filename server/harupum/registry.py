@@ -25,6 +25,7 @@ from harupum.notifications import tasks as notification_tasks
 from harupum.regions import routes as region_routes
 from harupum.site_ratings import routes as site_routes
 from harupum.tickets import routes as ticket_routes
+from harupum.upload_cleanup import tasks as upload_cleanup_tasks
 
 BLUEPRINTS = [
     core_routes.blueprint,
@@ -59,4 +60,5 @@ PERIODIC_TASKS = [
     *job_tasks.PERIODIC_TASKS,
     *incentive_tasks.PERIODIC_TASKS,
     *moderation_tasks.PERIODIC_TASKS,
+    *upload_cleanup_tasks.PERIODIC_TASKS,
 ]

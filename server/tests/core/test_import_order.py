@@ -24,6 +24,7 @@ PACKAGE_ORDER = [
     "announcements",
     "moderation",
     "account_deletion",
+    "upload_cleanup",
 ]
 
 

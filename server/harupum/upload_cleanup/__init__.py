@@ -1,0 +1,1 @@
+"""Deletes image files that no row refers to."""
