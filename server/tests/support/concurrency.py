@@ -55,10 +55,10 @@ def wait_until(condition):
         time.sleep(0.01)
 
 
-def wait_until_blocked():
-    """Return when another transaction waits for a lock that the test's transaction holds."""
+def wait_until_blocked(connection=db.session):
+    """Return when another transaction waits for a lock that `connection` holds."""
     query = text(
         "SELECT count(*) FROM pg_locks"
         " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
     )
-    wait_until(lambda: db.session.scalar(query))
+    wait_until(lambda: connection.scalar(query))
