@@ -20,6 +20,13 @@ from harupum.registry import BLUEPRINTS, COMMAND_GROUPS, PERIODIC_TASKS
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_BODY_BYTES = 256 * 1024
+POSTGRESQL_OPTIONS = (
+    "-c timezone=UTC",
+    # JIT compilation costs a request more than it saves.
+    "-c jit=off",
+    # At the default cost, a generic plan sorts all of a post's comments for one page.
+    "-c random_page_cost=1.1",
+)
 
 
 class Utf8JsonProvider(DefaultJSONProvider):
@@ -75,8 +82,7 @@ def _init_database(app: Flask, settings: Settings) -> None:
             "hide_parameters": True,
             "pool_size": settings.database_pool_size,
             "max_overflow": 0,
-            # JIT compilation costs a request more than it saves.
-            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+            "connect_args": {"connect_timeout": 5, "options": " ".join(POSTGRESQL_OPTIONS)},
         },
     )
     db.init_app(app)
