@@ -1,19 +1,11 @@
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
-import { shallowEqual } from 'react-redux';
-
 import { useConfirm } from '@/components/ui';
 import { api, type IncentiveNoticeInput } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { formatInteger, formatWon } from '@/lib/money';
 import { useRegionNames } from '@/lib/regions';
+import { useIdempotencyKey } from '@/lib/useIdempotencyKey';
 
 import { describeValidDate } from '../services/describeNotification';
-
-interface PublishAttempt {
-  notice: IncentiveNoticeInput;
-  idempotencyKey: string;
-}
 
 /**
  * Returns a function that shows how many members `notice` will reach and then publishes it.
@@ -25,16 +17,8 @@ export function usePublishNotice(): (notice: IncentiveNoticeInput) => Promise<bo
   const getRegionName = useRegionNames();
   const [getIncentiveReach] = api.endpoints.getIncentiveReach.useLazyQuery();
   const [publishIncentive] = api.endpoints.publishIncentive.useMutation();
-  const lastAttemptRef = useRef<PublishAttempt>(null);
+  const getIdempotencyKey = useIdempotencyKey();
   const { t, language } = translator;
-
-  /** A retry after a lost response reuses the key, so that members are not alerted twice. */
-  function getIdempotencyKey(notice: IncentiveNoticeInput): string {
-    if (!lastAttemptRef.current || !shallowEqual(lastAttemptRef.current.notice, notice)) {
-      lastAttemptRef.current = { notice, idempotencyKey: randomUUID() };
-    }
-    return lastAttemptRef.current.idempotencyKey;
-  }
 
   return async (notice) => {
     const { site, region, amountWon, validDate } = notice;
