@@ -9,9 +9,19 @@ export interface SiteEntries {
   entries: NonEmptyArray<WorkEntry>;
 }
 
-/** Returns the identity of a site name, which ignores spacing, letter case and character width. */
+// NFKC has already expanded ㈜ to (주). 유 and 유한회사 mark a limited company.
+const COMPANY_FORM = /\([주유]\)|^주\)|주식회사|유한회사/g;
+const SPACING = /[\s\p{Cf}]/gu;
+// U+119E is the NFKC form of ㆍ, which Korean keypads offer as a middle dot.
+const PUNCTUATION = /[\p{P}\u119E]/gu;
+
+/**
+ * Returns the key that all spellings of `site` share. As on site pages, spacing, letter case,
+ * character width, punctuation and the company form do not affect it.
+ */
 export function getSiteKey(site: string): string {
-  return site.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+  const compactName = site.normalize('NFKC').toLowerCase().replace(SPACING, '');
+  return compactName.replace(COMPANY_FORM, '').replace(PUNCTUATION, '') || compactName;
 }
 
 /** Groups `entries` by site, with the most recently worked site first. */
