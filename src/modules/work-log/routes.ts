@@ -8,8 +8,8 @@ import { WorkStatisticsScreen } from './screens/WorkStatisticsScreen';
 import type { WorkEntry } from './services/workEntry';
 
 export type WorkLogRoutes = {
-  /** Edits `entry` if given, and otherwise adds an entry on `date`. */
-  WorkEntryForm: { date: string; entry?: WorkEntry };
+  /** Edits `entry`, or adds an entry on `date`. With neither, the form infers the date. */
+  WorkEntryForm: { date?: string; entry?: WorkEntry };
   UnpaidWages: undefined;
   WorkStatistics: undefined;
   WorkStatement: undefined;

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { setClock } from '../../../../tests/support/deviceTime';
 import { renderApp } from '../../../../tests/support/renderApp';
 import { storedConsent, storedProfile } from '../services/fortuneStorage';
 import {
@@ -189,19 +190,15 @@ test("the day pillar's reading comes with the entertainment notice", async () =>
 });
 
 describe('on 2026-11-09 in Korea', () => {
-  let nowSpy;
+  beforeEach(() => setClock('2026-11-09T00:00:00+09:00'));
 
-  beforeEach(() => {
-    nowSpy = jest.spyOn(Date, 'now');
-    setClock('2026-11-09T23:00:00+09:00');
+  test("today's fortune is the same after the chart's 23:30 day boundary", async () => {
+    setClock('2026-11-09T23:45:00+09:00');
+
+    await openTab('Today');
+
+    expect(screen.getByText('A day for a sharp eye')).toBeOnTheScreen();
   });
-  afterEach(() => nowSpy.mockRestore());
-
-  /** The clock keeps running, because animations and timeouts read it too. */
-  function setClock(timestamp) {
-    const offsetMs = Date.parse(timestamp) - new Date().getTime();
-    nowSpy.mockImplementation(() => new Date().getTime() + offsetMs);
-  }
 
   test("today's fortune changes when the app resumes after midnight", async () => {
     AppState.addEventListener.mockClear();

@@ -1,10 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
+import { setClock } from '../../../../tests/support/deviceTime';
 import { pressTestId } from '../../../../tests/support/interactions';
 import { readAllMonths } from '../services/monthStorage';
 import { buildEntry } from './buildEntry';
 import { failNextWrite } from './failNextWrite';
 import {
+  addEntry,
   expectTotals,
   fillFields,
   openWorkLog,
@@ -95,6 +98,38 @@ describe('adding an entry', () => {
     expect(screen.getByLabelText(PAY_LABEL)).toHaveDisplayValue('220,000');
   });
 
+  it('clears the computed pay when the day rate is cleared', async () => {
+    await openAddForm();
+    await pressText('Man-days × rate');
+    await fillFields({ 'Day rate': '1' });
+
+    await fillFields({ 'Day rate': '' });
+
+    expect(screen.getByLabelText(PAY_LABEL)).toHaveDisplayValue('');
+  });
+
+  it('keeps the typed pay when man-days have no day rate', async () => {
+    await openAddForm();
+    await fillFields({ [PAY_LABEL]: '200,000' });
+
+    await pressText('Man-days × rate');
+    await pressText('1.5');
+
+    expect(screen.getByLabelText(PAY_LABEL)).toHaveDisplayValue('200,000');
+  });
+
+  it('recomputes the pay on returning to man-days', async () => {
+    await openAddForm();
+    await pressText('Man-days × rate');
+    await fillFields({ 'Day rate': '16만' });
+    await pressText('Amount');
+    await fillFields({ [PAY_LABEL]: '90,000' });
+
+    await pressText('Man-days × rate');
+
+    expect(screen.getByLabelText(PAY_LABEL)).toHaveDisplayValue('160,000');
+  });
+
   it('multiplies the pay with the thousands key', async () => {
     await openAddForm();
 
@@ -174,6 +209,22 @@ describe('adding an entry', () => {
     expect(await readEntries()).toMatchObject([{ site: VALID_FIELDS.Site, payWon: 150_000 }]);
   });
 
+  it('stays open while its write is pending', async () => {
+    const app = await openAddForm();
+    await fillFields(VALID_FIELDS);
+    let resolveWrite;
+    AsyncStorage.multiSet.mockReturnValueOnce(new Promise((resolve) => (resolveWrite = resolve)));
+    await pressText('Save');
+
+    await app.goBack();
+    const routeName = app.getCurrentRoute().name;
+    const dialog = screen.queryByText('Discard what you typed?');
+    resolveWrite();
+
+    expect([routeName, dialog]).toEqual(['WorkEntryForm', null]);
+    await screen.findByText('Saved');
+  });
+
   it('asks before discarding typed values', async () => {
     const app = await openAddForm();
 
@@ -181,6 +232,56 @@ describe('adding an entry', () => {
     await app.goBack();
 
     expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+  });
+});
+
+describe('the date at 04:30 on February 1', () => {
+  const nightShift = buildEntry({
+    date: '2027-01-30',
+    shift: { startTime: '19:00', endTime: '04:00', breakMinutes: 60 },
+  });
+
+  beforeEach(async () => {
+    setClock('2027-02-01T04:30:00+09:00');
+    await openWorkLog({ entries: [nightShift] });
+  });
+
+  async function readAddedDate() {
+    return (await readEntries()).find(({ id }) => id !== nightShift.id).date;
+  }
+
+  it('is January 31 for a night shift repeated in three taps', async () => {
+    await pressLabel('Add work');
+    await pressText(nightShift.site);
+    await screen.findByText('Set to yesterday, when this night shift began.');
+    await saveForm();
+
+    expect(await readAddedDate()).toBe('2027-01-31');
+  });
+
+  it('stays as picked in the form', async () => {
+    await pressLabel('Add work');
+    await pressText(nightShift.site);
+    await pickDateTime('date', '2027-02-01');
+    await saveForm();
+
+    expect(await readAddedDate()).toBe('2027-02-01');
+  });
+
+  it('stays as picked in the calendar', async () => {
+    await pressTestId('work-log-day-2027-02-01');
+    await pressText(nightShift.site);
+    await saveForm();
+
+    expect(await readAddedDate()).toBe('2027-02-01');
+  });
+
+  it('is today for day work, whichever month is shown', async () => {
+    await pressLabel('Previous month');
+
+    await addEntry();
+
+    expect(await readAddedDate()).toBe('2027-02-01');
   });
 });
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, within } from '@testing-library/react-native';
 
+import { setClock, setTimeZone, TIME_ZONES } from '../../../../tests/support/deviceTime';
 import { confirmDialog, pressTestId } from '../../../../tests/support/interactions';
 import { getMonthOfDate } from '../services/months';
 import { buildEntry } from './buildEntry';
@@ -45,6 +46,14 @@ describe('the month', () => {
     const cell = within(screen.getByTestId(`work-log-day-${TODAY}`));
 
     expect(await cell.findByText('155k')).toBeOnTheScreen();
+  });
+
+  it('counts two entries on one date as one day', async () => {
+    await openWorkLog({ entries: [buildEntry({ date: TODAY })] });
+
+    await addEntry({ hours: '2', pay: '3만' });
+
+    await expectTotals({ days: '1 day', hours: '10 h', gross: '150,000 won' });
   });
 
   it('opens the form on the date of an empty cell', async () => {
@@ -121,4 +130,15 @@ describe('the month', () => {
     expect(await screen.findByText('This month could not be read')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Add work')).toBeNull();
   });
+});
+
+it.each(TIME_ZONES)('keeps an entry on its Korean date on a device in %s', async (timeZone) => {
+  setTimeZone(timeZone);
+  setClock('2027-02-01T00:10:00+09:00');
+  await openWorkLog();
+
+  await addEntry();
+
+  expect(await screen.findByTestId('work-log-entry-2027-02-01')).toHaveTextContent(/^Mon, Feb 1/);
+  expect(screen.getByTestId('work-log-day-2027-02-01')).toHaveTextContent(/120k/);
 });

@@ -20,7 +20,7 @@ async function openTool(label) {
 function expectUnpaidTotal(amount) {
   return waitFor(() =>
     expect(screen.getByTestId('work-log-unpaid-total')).toHaveTextContent(
-      `Still owed to you${amount}`,
+      `Still owed, before deductions${amount}`,
     ),
   );
 }

@@ -40,7 +40,9 @@ export function EntryList({ entries, isLoading, calendar, onEdit }: EntryListPro
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>
-          <TotalsBar entries={entries} />
+          <View aria-hidden={isLoading} style={isLoading && styles.invisible}>
+            <TotalsBar entries={entries} />
+          </View>
           {calendar}
           <MinimumWageNotice entries={sortedEntries} />
           <SocialInsuranceNotice monthEntries={sortedEntries} />
@@ -77,4 +79,6 @@ export function EntryList({ entries, isLoading, calendar, onEdit }: EntryListPro
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: sizes.floatingButtonClearance },
   header: { gap: spacing.md, paddingVertical: spacing.md },
+  // Keeps the layout without showing 0 won for a month that is still loading.
+  invisible: { opacity: 0 },
 });

@@ -24,7 +24,6 @@ export function MonthOverview(): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const today = useKoreaDate();
-  const currentMonth = getMonthOfDate(today);
   const month = useSelectedMonth();
   const { entries, isLoading, unreadableMonths, reload } = useMonths(month);
   const [isCalendarVisible, setIsCalendarVisible] = useState(true);
@@ -34,12 +33,12 @@ export function MonthOverview(): ReactNode {
   const openEditForm = useCallback(
     (entry: WorkEntry) => {
       setSheetDate(null);
-      navigation.navigate('WorkEntryForm', { date: entry.date, entry });
+      navigation.navigate('WorkEntryForm', { entry });
     },
     [navigation],
   );
 
-  function openAddForm(date: string): void {
+  function openAddForm(date?: string): void {
     setSheetDate(null);
     navigation.navigate('WorkEntryForm', { date });
   }
@@ -76,17 +75,12 @@ export function MonthOverview(): ReactNode {
           month={month}
           isCalendarVisible={isCalendarVisible}
           onStep={stepMonth}
-          onShowCurrentMonth={() => dispatch(showMonth(currentMonth))}
+          onShowCurrentMonth={() => dispatch(showMonth(getMonthOfDate(today)))}
           onToggleCalendar={() => setIsCalendarVisible(!isCalendarVisible)}
         />
       }
       floatingButton={
-        isReadable && (
-          <FloatingButton
-            label={t('workLog.addEntry')}
-            onPress={() => openAddForm(month === currentMonth ? today : `${month}-01`)}
-          />
-        )
+        isReadable && <FloatingButton label={t('workLog.addEntry')} onPress={() => openAddForm()} />
       }
     >
       {isReadable ? (

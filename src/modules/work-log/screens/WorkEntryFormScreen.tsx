@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { DateTimeField } from '@/components/DateTimeField';
 import {
   Card,
   DetailScreen,
@@ -16,8 +15,10 @@ import {
 import { useTranslation } from '@/lib/i18n';
 import type { ScreenProps } from '@/lib/navigation';
 import { useAppDispatch } from '@/lib/redux';
+import { useKoreaDate } from '@/lib/useKoreaDate';
 import { spacing } from '@/theme';
 
+import { DateField } from '../components/form/DateField';
 import { DeductionFields } from '../components/form/DeductionFields';
 import { FormFooter } from '../components/form/FormFooter';
 import { PayFields } from '../components/form/PayFields';
@@ -42,11 +43,12 @@ export function WorkEntryFormScreen({
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { deleteWithUndo } = useUndoableChanges();
+  const today = useKoreaDate();
   const storedEntry = params.entry;
   // Fixed for the life of the form, so that a repeated save cannot add a second entry.
   const [entryId] = useState(() => storedEntry?.id ?? randomUUID());
   const form = useEntryForm(
-    storedEntry ? createFormValues(storedEntry) : createEmptyFormValues(params.date),
+    storedEntry ? createFormValues(storedEntry) : createEmptyFormValues(params.date ?? today),
   );
   const { control, formState } = form;
   const allowLeave = useDiscardGuard(formState.isDirty, formState.isSubmitting);
@@ -90,19 +92,10 @@ export function WorkEntryFormScreen({
       }
       testID="work-log-form"
     >
-      <Controller
+      <DateField
         control={control}
-        name="date"
-        render={({ field, fieldState }) => (
-          <DateTimeField
-            mode="date"
-            label={t('workLog.form.date')}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-            testID="work-log-form-date"
-          />
-        )}
+        entryId={entryId}
+        hasInitialDate={Boolean(storedEntry ?? params.date)}
       />
       {!storedEntry && <RecentSiteChips form={form} />}
       <FormTextField

@@ -72,11 +72,11 @@ export function applyLastEntry(values: EntryFormValues, lastEntry: WorkEntry): E
   return { ...createFormValues(lastEntry), date, isPaid, memo };
 }
 
-/** Returns the pay text for man-days × day rate, or null while either is not a number. */
-export function computePayText({ manDays, dayRate }: EntryFormValues): string | null {
+/** Returns the pay text for man-days × day rate, which is blank while either is not a number. */
+export function computePayText({ manDays, dayRate }: EntryFormValues): string {
   const parsedManDays = parseManDays(manDays);
   const dayRateWon = parseWon(dayRate);
   return parsedManDays === null || dayRateWon === null
-    ? null
+    ? ''
     : formatInteger(computeManDayPay(parsedManDays, dayRateWon));
 }

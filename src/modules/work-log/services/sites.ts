@@ -33,3 +33,12 @@ export function groupBySite(entries: readonly WorkEntry[]): SiteEntries[] {
     entries: siteEntries,
   }));
 }
+
+/** Returns those of `entries` that are at the site of `entry`, except `entry` itself. */
+export function listOtherSiteEntries(
+  entries: readonly WorkEntry[],
+  entry: Pick<WorkEntry, 'id' | 'site'>,
+): WorkEntry[] {
+  const siteKey = getSiteKey(entry.site);
+  return entries.filter(({ id, site }) => id !== entry.id && getSiteKey(site) === siteKey);
+}

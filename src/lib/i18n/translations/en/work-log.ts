@@ -21,7 +21,7 @@ export const workLog = {
     noWork: 'No work logged',
     addToDay: 'Add more work on this day',
     emptyTitle: 'No work logged this month',
-    emptyMessage: 'Tap + to log a day. Next time at the same site takes three taps.',
+    emptyMessage: 'Tap a date, or + for today. Next time at the same site takes three taps.',
     unreadableTitle: 'This month could not be read',
     unreadableMessage:
       'Its entries have not been changed. Try again or update the app. As a last resort, Backup lets you erase this month alone and restore it from a file.',
@@ -44,6 +44,7 @@ export const workLog = {
     addTitle: 'Add work',
     editTitle: 'Edit work',
     date: 'Date',
+    startedYesterday: 'Set to yesterday, when this night shift began.',
     site: 'Site',
     sitePlaceholder: 'Where did you work?',
     recentSites: 'Same as last time',
@@ -102,7 +103,8 @@ export const workLog = {
       "Assumes you are paid daily, computed on each date's total at one site. Several days paid together can owe more tax. Pension and health insurance are not included.",
     unavailable: 'There is no estimate for work before %{year}.',
     outdatedRates: 'Uses the %{year} rates, the latest in this version of the app.',
-    dailyWorkerHint: 'Income tax on pay above 150,000 won a day, plus employment insurance.',
+    dailyWorkerHint:
+      'Employment insurance, and income tax on pay above 150,000 won a day. Tax under 1,000 won is waived.',
     businessIncomeHint: 'The deduction known as "3.3%". It is 2.2% from 2027.',
   },
   notices: {
@@ -124,7 +126,7 @@ export const workLog = {
   unpaid: {
     shortTitle: 'Unpaid',
     title: 'Unpaid wages',
-    total: 'Still owed to you',
+    total: 'Still owed, before deductions',
     markPaid: 'Mark as paid',
     markAllPaid: 'Mark all as paid',
     gotPaid: 'Got paid',

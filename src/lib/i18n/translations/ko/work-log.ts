@@ -23,7 +23,7 @@ export const workLog: typeof english = {
     noWork: '기록 없음',
     addToDay: '이 날에 근무 더 추가',
     emptyTitle: '이 달에는 기록이 없어요',
-    emptyMessage: '+ 를 눌러 하루를 기록해 보세요. 같은 현장은 다음부터 세 번만 누르면 돼요.',
+    emptyMessage: '날짜나 + 를 눌러 기록해 보세요. 같은 현장은 다음부터 세 번만 누르면 돼요.',
     unreadableTitle: '이 달의 기록을 읽지 못했어요',
     unreadableMessage:
       '기록은 그대로 두었어요. 다시 시도하거나 앱을 업데이트해 주세요. 그래도 안 되면 백업 화면에서 이 달만 지우고 복원할 수 있어요.',
@@ -46,6 +46,7 @@ export const workLog: typeof english = {
     addTitle: '근무 추가',
     editTitle: '근무 수정',
     date: '날짜',
+    startedYesterday: '야간 근무라서 출근한 어제 날짜로 맞췄어요.',
     site: '현장',
     sitePlaceholder: '어디서 일했나요?',
     recentSites: '지난번과 똑같이',
@@ -104,7 +105,8 @@ export const workLog: typeof english = {
       '일당을 그날그날 받는다고 보고, 한 현장의 하루 합계로 계산했어요. 며칠 치를 한꺼번에 받으면 세금이 더 나올 수 있어요. 국민연금과 건강보험은 넣지 않았어요.',
     unavailable: '%{year}년보다 앞선 근무는 실수령을 계산하지 않아요.',
     outdatedRates: '앱에 있는 가장 최근 기준인 %{year}년 요율로 계산했어요.',
-    dailyWorkerHint: '하루 15만 원을 넘는 금액의 소득세와 고용보험료를 떼요.',
+    dailyWorkerHint:
+      '고용보험료를 떼고, 하루 15만 원을 넘는 금액에는 소득세가 붙어요. 1,000원이 안 되는 소득세는 떼지 않아요.',
     businessIncomeHint: '흔히 "3.3%"라고 하는 공제예요. 2027년부터는 2.2%예요.',
   },
   notices: {
@@ -126,7 +128,7 @@ export const workLog: typeof english = {
   unpaid: {
     shortTitle: '미수금',
     title: '못 받은 돈',
-    total: '아직 받을 돈',
+    total: '아직 받을 돈 (세전)',
     markPaid: '받음으로 표시',
     markAllPaid: '모두 받음으로 표시',
     gotPaid: '받았어요',

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Notice } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
+import { formatKoreaTime } from '@/lib/korea-time';
 import { formatWon } from '@/lib/money';
 import { spacing } from '@/theme';
 
 import { useValidDraft, type EntryFormControl } from '../../hooks/useEntryForm';
-import { describeEntryWork } from '../../services/formatting';
+import { describeEntryWork, joinDetails } from '../../services/formatting';
 
 interface FormFooterProps {
   control: EntryFormControl;
@@ -28,7 +29,10 @@ export function FormFooter({ control, onSave, onDelete }: FormFooterProps): Reac
       {draft && (
         <View accessible style={styles.summary}>
           <AppText variant="bodySmall" color="textSecondary" numberOfLines={1} style={styles.work}>
-            {describeEntryWork({ ...draft, shift: null }, t)}
+            {joinDetails([
+              formatKoreaTime(draft.date, 'monthDay', language),
+              describeEntryWork({ ...draft, shift: null }, t),
+            ])}
           </AppText>
           <AppText variant="bodyStrong" weight="bold">
             {formatWon(draft.payWon, language)}

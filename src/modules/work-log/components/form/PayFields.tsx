@@ -11,10 +11,30 @@ import { WonField } from './WonField';
 
 const MAN_DAY_OPTIONS = ['0.5', '1', '1.5', '2'].map((value) => ({ value, label: value }));
 
+/** Man-days × day rate fills in the pay, which stays editable for allowances and fees. */
+function fillPay(form: EntryForm): void {
+  const shouldValidate = form.getFieldState('pay').invalid;
+  form.setValue('pay', computePayText(form.getValues()), { shouldDirty: true, shouldValidate });
+}
+
+/** Without a day rate, man-days are only a count, and the typed pay stays. */
+function fillPayIfRateIsSet(form: EntryForm): void {
+  if (form.getValues('dayRate').trim() !== '') {
+    fillPay(form);
+  }
+}
+
 export function PayFields({ form }: { form: EntryForm }): ReactNode {
   const { t } = useTranslation();
   const { field: payMode } = useController({ control: form.control, name: 'payMode' });
   const draft = useValidDraft(form.control);
+
+  function selectPayMode(value: typeof payMode.value): void {
+    payMode.onChange(value);
+    if (value === 'manDays' && payMode.value !== 'manDays') {
+      fillPayIfRateIsSet(form);
+    }
+  }
 
   return (
     <>
@@ -22,7 +42,7 @@ export function PayFields({ form }: { form: EntryForm }): ReactNode {
         label={t('workLog.form.payMode')}
         options={PAY_MODES.map((value) => ({ value, label: t(`workLog.form.payModes.${value}`) }))}
         value={payMode.value}
-        onChange={payMode.onChange}
+        onChange={selectPayMode}
       />
       {payMode.value === 'manDays' && <ManDayFields form={form} />}
       <WonField form={form} name="pay" />
@@ -31,21 +51,13 @@ export function PayFields({ form }: { form: EntryForm }): ReactNode {
   );
 }
 
-/** Man-days × day rate fills in the pay, which stays editable for allowances and fees. */
 function ManDayFields({ form }: { form: EntryForm }): ReactNode {
   const { t } = useTranslation();
   const manDays = useWatch({ control: form.control, name: 'manDays' });
 
-  function fillPay(): void {
-    const pay = computePayText(form.getValues());
-    if (pay !== null) {
-      form.setValue('pay', pay, { shouldDirty: true, shouldValidate: true });
-    }
-  }
-
   function selectManDays(value: string): void {
     form.setValue('manDays', value, { shouldDirty: true, shouldValidate: true });
-    fillPay();
+    fillPayIfRateIsSet(form);
   }
 
   return (
@@ -56,7 +68,7 @@ function ManDayFields({ form }: { form: EntryForm }): ReactNode {
         label={t('workLog.form.manDays')}
         inputMode="decimal"
         selectTextOnFocus
-        onChangeText={fillPay}
+        onChangeText={() => fillPayIfRateIsSet(form)}
       />
       <ChipGroup
         label={t('workLog.form.commonManDays')}
@@ -64,7 +76,7 @@ function ManDayFields({ form }: { form: EntryForm }): ReactNode {
         value={manDays}
         onChange={selectManDays}
       />
-      <WonField form={form} name="dayRate" onAmountChange={fillPay} />
+      <WonField form={form} name="dayRate" onAmountChange={() => fillPay(form)} />
     </>
   );
 }

@@ -20,6 +20,13 @@ export function RecentSiteChips({ form }: { form: EntryForm }): ReactNode {
   const recentSites = useMemo(() => groupBySite(entries).slice(0, MAX_SITE_COUNT), [entries]);
   const typedSiteKey = getSiteKey(useWatch({ control: form.control, name: 'site' }));
 
+  function selectSite(siteKey: string): void {
+    const lastEntry = recentSites.find((site) => site.siteKey === siteKey)?.entries[0];
+    if (lastEntry) {
+      form.reset(applyLastEntry(form.getValues(), lastEntry), { keepDefaultValues: true });
+    }
+  }
+
   if (recentSites.length === 0) {
     return !isLoading && <Notice tone="neutral" message={t('workLog.notices.reinstall')} />;
   }
@@ -28,11 +35,9 @@ export function RecentSiteChips({ form }: { form: EntryForm }): ReactNode {
       <ChipGroup
         scrollable
         label={t('workLog.form.recentSites')}
-        options={recentSites.map((recentSite) => ({ value: recentSite, label: recentSite.site }))}
-        value={recentSites.find(({ siteKey }) => siteKey === typedSiteKey)}
-        onChange={({ entries: [lastEntry] }) =>
-          form.reset(applyLastEntry(form.getValues(), lastEntry), { keepDefaultValues: true })
-        }
+        options={recentSites.map(({ siteKey, site }) => ({ value: siteKey, label: site }))}
+        value={typedSiteKey}
+        onChange={selectSite}
       />
     </Field>
   );

@@ -32,8 +32,11 @@ export function WonField({ form, name, onAmountChange }: WonFieldProps): ReactNo
   }
 
   function appendShortcut(): void {
-    setFormattedAmount(form.getValues(name) + shortcut);
-    onAmountChange?.();
+    const text = form.getValues(name) + shortcut;
+    if (parseWon(text) !== null) {
+      setFormattedAmount(text);
+      onAmountChange?.();
+    }
   }
 
   return (
