@@ -5,7 +5,7 @@ import { setClock } from '../../../../tests/support/deviceTime';
 import { pressTestId } from '../../../../tests/support/interactions';
 import { readAllMonths } from '../services/monthStorage';
 import { buildEntry } from './buildEntry';
-import { failNextWrite } from './failNextWrite';
+import { blockNextWrite, failNextWrite } from './storageFaults';
 import {
   addEntry,
   expectTotals,
@@ -212,14 +212,13 @@ describe('adding an entry', () => {
   it('stays open while its write is pending', async () => {
     const app = await openAddForm();
     await fillFields(VALID_FIELDS);
-    let resolveWrite;
-    AsyncStorage.multiSet.mockReturnValueOnce(new Promise((resolve) => (resolveWrite = resolve)));
+    const resumeWrite = blockNextWrite('2027-01');
     await pressText('Save');
 
     await app.goBack();
     const routeName = app.getCurrentRoute().name;
     const dialog = screen.queryByText('Discard what you typed?');
-    resolveWrite();
+    resumeWrite();
 
     expect([routeName, dialog]).toEqual(['WorkEntryForm', null]);
     await screen.findByText('Saved');

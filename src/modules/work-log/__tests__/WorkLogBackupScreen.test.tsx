@@ -5,7 +5,7 @@ import { confirmDialog } from '../../../../tests/support/interactions';
 import { parseBackup, serializeBackup } from '../services/backup';
 import { countWorkEntries } from '../services/monthStorage';
 import { buildEntry } from './buildEntry';
-import { failNextWrite } from './failNextWrite';
+import { failNextWrite } from './storageFaults';
 import { openWorkLog, pickBackupFile, pressText } from './workLogActions';
 
 const storedEntries = [buildEntry({ date: '2025-06-02' }), buildEntry({ date: '2026-03-02' })];

@@ -5,7 +5,7 @@ import { setClock, setTimeZone, TIME_ZONES } from '../../../../tests/support/dev
 import { confirmDialog, pressTestId } from '../../../../tests/support/interactions';
 import { getMonthOfDate } from '../services/months';
 import { buildEntry } from './buildEntry';
-import { failNextWrite } from './failNextWrite';
+import { failNextWrite } from './storageFaults';
 import {
   addEntry,
   deleteRow,

@@ -38,8 +38,15 @@ describe('entry form schema', () => {
     expect(parseForm(buildShift('09:00', '09:30')).data.workedMinutes).toBe(30);
   });
 
-  it.each(['150,000', '150000원', '15만', ' １５００００ '])('parses the pay %p', (pay) => {
-    expect(parseForm({ pay }).data.payWon).toBe(150_000);
+  it.each(['150,000', '150000원', '150,000원', '15만', '\uFEFF15만 원\r\n', ' １５００００ '])(
+    'parses the pay %p',
+    (pay) => {
+      expect(parseForm({ pay }).data.payWon).toBe(150_000);
+    },
+  );
+
+  it('parses a pay with two units', () => {
+    expect(parseForm({ pay: '15만5천' }).data.payWon).toBe(155_000);
   });
 
   it.each([
@@ -61,6 +68,7 @@ describe('entry form schema', () => {
     ['fewer than 0.5 hours', { hours: '0.4' }, 'hours'],
     ['more than 24 hours', { hours: '24.5' }, 'hours'],
     ['pay above 2,000,000', { pay: '2,000,001' }, 'pay'],
+    ['the ambiguous pay 15만5', { pay: '15만5' }, 'pay'],
     ['negative pay', { pay: '-1' }, 'pay'],
     ['a memo of 301 characters', { memo: '가'.repeat(301) }, 'memo'],
     ['zero man-days', { payMode: 'manDays', manDays: '0' }, 'manDays'],

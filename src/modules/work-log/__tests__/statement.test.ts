@@ -49,12 +49,21 @@ describe('buildCsvStatement', () => {
     );
   });
 
-  it.each(['=1+1', '+2만', '-식대', '@반장', ' =1+1', '＝1+1', '3-1', '007'])(
-    'keeps the memo %p as text',
-    (memo) => {
-      expect(buildCsv({ memo })).toContain(`,"'${memo}"\r\n`);
-    },
-  );
+  it.each([
+    '=1+1',
+    '+2만',
+    '-식대',
+    '@반장',
+    ' =1+1',
+    '＝1+1',
+    '3-1',
+    '007',
+    '110123456789',
+    '1.50',
+    '3E1',
+  ])('keeps the memo %p as text', (memo) => {
+    expect(buildCsv({ memo })).toContain(`,"'${memo}"\r\n`);
+  });
 
   it('keeps a site name that begins with = as text', () => {
     expect(buildCsv({ site: '=A1' })).toContain(`,"'=A1",`);

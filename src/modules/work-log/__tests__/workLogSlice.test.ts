@@ -23,7 +23,7 @@ import {
 } from '../services/workLogSlice';
 import { buildEntry } from './buildEntry';
 import { entryArbitrary } from './entryArbitrary';
-import { failNextWrite } from './failNextWrite';
+import { failNextWrite } from './storageFaults';
 import { storeEntries } from './storeEntries';
 
 let store;

@@ -3,8 +3,8 @@ export type CsvCell = string | number | null;
 /** Without it, Korean Excel decodes the file as CP949. */
 const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]/;
-/** Text that Excel would convert, such as the date 3-1 or the number 007. */
-const CONVERTIBLE_PATTERN = /^(\d+[-/:][\d/:-]+|0\d+)$/;
+/** Text that Excel would convert, such as the date 3-1, the number 007 or an account number. */
+const CONVERTIBLE_PATTERN = /^\d[\d.,/:%e-]*$/i;
 
 /** Serializes `rows` as RFC 4180 CSV with a byte order mark. */
 export function serializeCsv(rows: readonly CsvCell[][]): string {

@@ -25,9 +25,13 @@ export function formatHoursInput(minutes: number): string {
   return `${Math.floor(minutes / MINUTES_PER_HOUR)}:${remainder}`;
 }
 
-/** Parses `60` or `60분`. Blank text is 0 and anything else is null. */
+/** Parses `60`, `60분`, `1시간` or `1:30`. Blank text is 0 and anything else is null. */
 export function parseBreakMinutes(text: string): number | null {
-  const digits = compactInput(text).replace(/(\d)(분|min|m)$/, '$1');
+  const compactText = compactInput(text);
+  if (/시간|h|:/.test(compactText)) {
+    return parseHoursAsMinutes(compactText);
+  }
+  const digits = compactText.replace(/(\d)(분|min|m)$/, '$1');
   return /^\d*$/.test(digits) ? Number(digits) : null;
 }
 
