@@ -1,5 +1,5 @@
 export { type WorkLogRoutes, workLogScreens } from './routes';
 export { WorkLogScreen } from './screens/WorkLogScreen';
 export { countWorkEntries } from './services/monthStorage';
-export { LATEST_PAY_RATES } from './services/payRates';
+export { getPayRates, LATEST_PAY_RATES } from './services/payRates';
 export { eraseWorkLog, workLogReducers } from './services/workLogSlice';

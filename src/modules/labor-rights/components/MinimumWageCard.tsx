@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { formatWon } from '@/lib/money';
-import { LATEST_PAY_RATES } from '@/modules/work-log';
+import { useKoreaDate } from '@/lib/useKoreaDate';
+import { getPayRates, LATEST_PAY_RATES } from '@/modules/work-log';
 
 import { TopicCard } from './TopicCard';
 
@@ -12,7 +13,7 @@ const FULL_DAY_HOURS = 8;
 
 export function MinimumWageCard(): ReactNode {
   const { t, language } = useTranslation();
-  const { year, minimumHourlyWageWon } = LATEST_PAY_RATES;
+  const { year, minimumHourlyWageWon } = getPayRates(useKoreaDate()) ?? LATEST_PAY_RATES;
 
   return (
     <TopicCard icon={Coins} title={t('laborRights.minimumWage.title', { year })}>

@@ -17,11 +17,6 @@ export interface NetPayEstimate {
   netWon: number;
 }
 
-const DAILY_WORKER_EXEMPTION_WON = 150_000;
-const DAILY_WORKER_TAX_BASIS_POINTS = 270;
-const DAILY_WORKER_MINIMUM_TAX_WON = 1_000;
-const LOCAL_TAX_BASIS_POINTS = 1_000;
-
 /** Estimates the deductions from one payment. Returns null when `date` precedes the rate table. */
 export function estimateNetPay(payment: Payment): NetPayEstimate | null {
   const rates = getPayRates(payment.date);
@@ -29,7 +24,7 @@ export function estimateNetPay(payment: Payment): NetPayEstimate | null {
     return null;
   }
   const incomeTaxWon = computeIncomeTax(payment, rates);
-  const localTaxWon = computeDeduction(incomeTaxWon, LOCAL_TAX_BASIS_POINTS);
+  const localTaxWon = computeDeduction(incomeTaxWon, rates.localTaxBasisPoints);
   const employmentInsuranceWon =
     payment.deductionType === 'dailyWorker'
       ? computeDeduction(payment.grossWon, rates.employmentInsuranceBasisPoints)
@@ -45,9 +40,9 @@ function computeIncomeTax({ grossWon, deductionType }: Payment, rates: PayRates)
     case 'businessIncome':
       return computeDeduction(grossWon, rates.businessIncomeTaxBasisPoints);
     case 'dailyWorker': {
-      const taxableWon = Math.max(0, grossWon - DAILY_WORKER_EXEMPTION_WON);
-      const taxWon = computeDeduction(taxableWon, DAILY_WORKER_TAX_BASIS_POINTS);
-      return taxWon < DAILY_WORKER_MINIMUM_TAX_WON ? 0 : taxWon;
+      const taxableWon = Math.max(0, grossWon - rates.dailyWorkerExemptionWon);
+      const taxWon = computeDeduction(taxableWon, rates.dailyWorkerTaxBasisPoints);
+      return taxWon < rates.dailyWorkerMinimumTaxWon ? 0 : taxWon;
     }
   }
 }
@@ -62,5 +57,5 @@ function computeDeduction(baseWon: number, basisPoints: number): number {
 
 /** Returns business-income tax plus its local tax as a percentage, such as 3.3. */
 export function getBusinessIncomePercent(rates: PayRates): number {
-  return (rates.businessIncomeTaxBasisPoints * (10_000 + LOCAL_TAX_BASIS_POINTS)) / 1_000_000;
+  return (rates.businessIncomeTaxBasisPoints * (10_000 + rates.localTaxBasisPoints)) / 1_000_000;
 }

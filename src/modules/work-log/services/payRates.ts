@@ -4,29 +4,46 @@ export interface PayRates {
   minimumHourlyWageWon: number;
   businessIncomeTaxBasisPoints: number;
   employmentInsuranceBasisPoints: number;
+  dailyWorkerExemptionWon: number;
+  dailyWorkerTaxBasisPoints: number;
+  /** A smaller daily-worker tax is waived. */
+  dailyWorkerMinimumTaxWon: number;
+  /** Applies to the income tax, not to the pay. */
+  localTaxBasisPoints: number;
 }
+
+const RATES_SINCE_2024 = {
+  dailyWorkerExemptionWon: 150_000,
+  dailyWorkerTaxBasisPoints: 270,
+  dailyWorkerMinimumTaxWon: 1_000,
+  localTaxBasisPoints: 1_000,
+};
 
 /** One row per year, newest first. docs/work-log.md lists the statutes. */
 const PAY_RATES: readonly [PayRates, ...PayRates[]] = [
   {
+    ...RATES_SINCE_2024,
     year: 2027,
     minimumHourlyWageWon: 10_700,
     businessIncomeTaxBasisPoints: 200,
     employmentInsuranceBasisPoints: 100,
   },
   {
+    ...RATES_SINCE_2024,
     year: 2026,
     minimumHourlyWageWon: 10_320,
     businessIncomeTaxBasisPoints: 300,
     employmentInsuranceBasisPoints: 90,
   },
   {
+    ...RATES_SINCE_2024,
     year: 2025,
     minimumHourlyWageWon: 10_030,
     businessIncomeTaxBasisPoints: 300,
     employmentInsuranceBasisPoints: 90,
   },
   {
+    ...RATES_SINCE_2024,
     year: 2024,
     minimumHourlyWageWon: 9_860,
     businessIncomeTaxBasisPoints: 300,
