@@ -3,15 +3,10 @@ import { fireEventAsync, screen, userEvent } from '@testing-library/react-native
 import { AppState } from 'react-native';
 
 import { setClock } from '../../../../tests/support/deviceTime';
+import { pressButton, selectRadio } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 import { storedConsent, storedProfile } from '../services/fortuneStorage';
-import {
-  giveConsent,
-  pressAndConfirm,
-  pressButton,
-  storeFortuneProfile,
-  submitBirthData,
-} from './fortuneSteps';
+import { giveConsent, pressAndConfirm, storeFortuneProfile, submitBirthData } from './fortuneSteps';
 
 const openFortune = (options) => renderApp({ route: ['Fortune'], ...options });
 
@@ -24,7 +19,7 @@ async function openForm() {
 
 async function openTab(name, profileOverrides) {
   const app = await openFortune({ prepare: () => storeFortuneProfile(profileOverrides) });
-  await userEvent.press(await screen.findByRole('radio', { name }));
+  await selectRadio(name);
   return app;
 }
 
@@ -37,8 +32,8 @@ test('the whole flow makes no network request', async () => {
   await app.navigate('Fortune');
   await giveConsent();
   await submitBirthData('19831028', '2329');
-  await userEvent.press(await screen.findByRole('radio', { name: 'Today' }));
-  await userEvent.press(screen.getByRole('radio', { name: 'Reading' }));
+  await selectRadio('Today');
+  await selectRadio('Reading');
   await pressAndConfirm('Delete my birth data');
   await screen.findByLabelText('Birth date');
   await pressAndConfirm('Withdraw consent');
@@ -74,6 +69,16 @@ describe('consent', () => {
   });
 });
 
+test('a failed deletion is reported and the chart stays', async () => {
+  await openTab('Chart');
+  jest.spyOn(storedProfile, 'remove').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+
+  await pressAndConfirm('Delete my birth data');
+
+  expect(await screen.findByText(/Couldn't change the data/)).toBeOnTheScreen();
+  expect(screen.getByTestId('fortune-pillars')).toBeOnTheScreen();
+});
+
 describe('without a session', () => {
   test('a phone with no profile asks for sign-in', async () => {
     await openFortune({ account: 'visitor' });
@@ -91,7 +96,7 @@ describe('without a session', () => {
 describe('the form', () => {
   test('names the cause of a missing lunar date and keeps the input', async () => {
     await openForm();
-    await userEvent.press(screen.getByRole('radio', { name: 'Lunar' }));
+    await selectRadio('Lunar');
 
     await submitBirthData('20250530', '0900');
 
@@ -104,14 +109,14 @@ describe('the form', () => {
     await submitBirthData('20230230', '0900');
     await screen.findByText('Solar month 2 of 2023 has days 1 to 28.');
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Lunar' }));
+    await selectRadio('Lunar');
 
     expect(screen.queryByText(/has days/)).toBeNull();
   });
 
   test('converts a date in a leap month', async () => {
     await openForm();
-    await userEvent.press(screen.getByRole('radio', { name: 'Lunar' }));
+    await selectRadio('Lunar');
     await userEvent.press(screen.getByRole('switch', { name: 'Born in a leap month' }));
 
     await submitBirthData('20230201', '0900');

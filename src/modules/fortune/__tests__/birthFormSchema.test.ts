@@ -64,9 +64,23 @@ test.each([
   expect(getErrors(overrides)).toEqual({ birthDate: expected });
 });
 
-test.each(['', '9', '2400', '1260', '오후 2:30'])('the time %j is refused', (birthTime) => {
-  expect(Object.keys(getErrors({ birthTime }))).toEqual(['birthTime']);
+test.each([
+  ['9시', '09:00'],
+  ['9시 반', '09:30'],
+  ['오후 2시 30분', '14:30'],
+  ['2:30 PM', '14:30'],
+  ['오전 12:10', '00:10'],
+  ['오후 12시', '12:00'],
+])('the time %j is read as %s', (birthTime, expected) => {
+  expect(parseForm({ birthTime }).data.birthTime).toBe(expected);
 });
+
+test.each(['', '9', '2400', '1260', '오전 14:30', '밤 11시'])(
+  'the time %j is refused',
+  (birthTime) => {
+    expect(Object.keys(getErrors({ birthTime }))).toEqual(['birthTime']);
+  },
+);
 
 test('an empty form reports every missing field at once', () => {
   expect(Object.keys(getErrors(createBirthFormValues(null)))).toEqual([

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
+import { confirmDialog, pressButton, selectRadio } from '../../../../tests/support/interactions';
 import { storedConsent, storedProfile } from '../services/fortuneStorage';
 import { buildProfile } from './builders';
 
@@ -13,13 +14,9 @@ export async function readAllStorage() {
   return Object.fromEntries(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function pressAndConfirm(name) {
   await pressButton(name);
-  await userEvent.press(await screen.findByTestId('confirm-dialog-confirm'));
+  await confirmDialog();
 }
 
 export async function giveConsent() {
@@ -30,6 +27,6 @@ export async function giveConsent() {
 export async function submitBirthData(birthDate, birthTime) {
   await fireEventAsync.changeText(await screen.findByLabelText('Birth date'), birthDate);
   await fireEventAsync.changeText(screen.getByLabelText('Birth time'), birthTime);
-  await userEvent.press(screen.getByRole('radio', { name: 'Male' }));
+  await selectRadio('Male');
   await pressButton('Show my chart');
 }

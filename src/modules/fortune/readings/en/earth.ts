@@ -44,8 +44,7 @@ export const earthReadings: DayPillarReadings = {
     personality:
       'You are down-to-earth and like to figure things out. Any machine makes you wonder what is inside.',
     strengths: 'You pick the right tool for each job and keep it in good order.',
-    wealth:
-      'Your capital is talent that keeps turning up as you dig. Each new skill means fewer idle days.',
+    wealth: 'The deeper you dig, the more talent you find. Each new skill means fewer idle days.',
     career:
       'Maintenance, plumbing and home repair, bringing things back to life, suit you. Finish your own job before helping with another.',
   },
@@ -62,7 +61,7 @@ export const earthReadings: DayPillarReadings = {
   己丑: {
     title: 'A winter paddy waiting for spring',
     personality:
-      'You are quiet and long-suffering. Like an ox, you go at your own pace and never seek credit.',
+      'You are quiet and patient. Like an ox, you go at your own pace and never seek credit.',
     strengths: 'You turn up when you said you would, so the foreman thinks of you first.',
     wealth:
       'Nobody beats you at saving coin by coin. Late wages are one thing you need not bear in silence.',

@@ -54,10 +54,10 @@ export const fireReadings: DayPillarReadings = {
   丙戌: {
     title: 'Sunset coloring a mountain ridge',
     personality:
-      'You are warm-blooded and love a story. If you flare up, you are the first to say sorry.',
+      'You are warm-hearted and love a story. If you flare up, you are the first to say sorry.',
     strengths: 'You work on the very last section as if your name were on it.',
     wealth:
-      'A long-polished skill is your storehouse. Give as much as you would not mind never getting back.',
+      'A long-polished skill is your storehouse. Give only what you will not miss if it never comes back.',
     career:
       'Plastering, welding and baking, trades of earth and fire, fit you. More people seek you out as the years pass.',
   },
@@ -84,7 +84,7 @@ export const fireReadings: DayPillarReadings = {
   丁巳: {
     title: 'The strong fire of a forge',
     personality:
-      'You are friendly until work starts, and then intent. “Good enough” is your least favorite phrase.',
+      'You are easygoing until work starts, and then all focus. “Good enough” is your least favorite phrase.',
     strengths: 'You practice a stubborn technique until it is finally yours.',
     wealth:
       'With a goal in sight you save fiercely. Compare yourself with last year’s you, not with another’s day rate.',

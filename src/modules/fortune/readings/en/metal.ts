@@ -26,7 +26,8 @@ export const metalReadings: DayPillarReadings = {
     personality:
       'You have grit and a strong sense of justice. You watch in silence and speak when it matters.',
     strengths: 'You remember what happened on past sites and stop the same mistake recurring.',
-    wealth: 'Your household ripens late and solid. Years spent in one trade become your worth.',
+    wealth:
+      'Your household takes time to build, and then stands firm. Years spent in one trade become your worth.',
     career:
       'Rebar and plant construction, large and long-running, suit you. Sharing what you know secures your standing.',
   },

@@ -4,7 +4,7 @@ export const waterReadings: DayPillarReadings = {
   壬子: {
     title: 'The open sea at midnight',
     personality:
-      'You are deep and large-minded. You take most things in stride but seldom show your thoughts.',
+      'You are deep and generous. You take most things in stride but seldom show your thoughts.',
     strengths: 'When volume surges, you stay calm and read the whole flow.',
     wealth:
       'Your money tends to ebb and flow widely. Look at a whole month and you will see your own tides.',
@@ -16,7 +16,7 @@ export const waterReadings: DayPillarReadings = {
     personality: 'You are optimistic and open. New roads, new people and new food all delight you.',
     strengths: 'You bring good methods from other sites and share them freely.',
     wealth:
-      'Tradition says this pillar finds its meals by moving. Your generosity often returns as a job referral.',
+      'Tradition says this pillar never goes hungry as long as it keeps moving. Your generosity often returns as a job referral.',
     career:
       'Food delivery and tree planting, out in the fresh air, fit you. Make only as many promises as you can keep.',
   },
@@ -28,7 +28,7 @@ export const waterReadings: DayPillarReadings = {
     wealth:
       'You save toward a purpose, like filling a reservoir. Talking it over with someone close lightens the load.',
     career:
-      'Waterworks and bridges, where many trades interlock, suit you. Leading a small crew shows what you can hold.',
+      'Waterworks and bridges, where many trades interlock, suit you. Leading a small crew shows what you are capable of.',
   },
   壬午: {
     title: 'A summer river in sunlight',
@@ -104,7 +104,7 @@ export const waterReadings: DayPillarReadings = {
       'You are neat and reflective. You prefer being absorbed in something alone to a noisy crowd.',
     strengths: 'You never skip a mixing ratio or a hygiene rule.',
     wealth:
-      'You live simply, choosing few things but good ones. One well-dug skill gives you a steady income.',
+      'You live simply, choosing few things but good ones. One skill learned in depth gives you a steady income.',
     career:
       'Cosmetics production, water treatment and instrument washing, where cleanliness is everything, suit you. Join the lunch table sometimes.',
   },

@@ -48,7 +48,7 @@ export const woodReadings: DayPillarReadings = {
       'Hard places make you firmer. You are strict with yourself and finish what you take on without excuses.',
     strengths: 'On a new site you learn the rules quickly and keep to them.',
     wealth:
-      'Ups and downs teach you what money weighs. You can keep busy and slow months in view together.',
+      'Ups and downs teach you the value of money. You can keep busy and slow months in view together.',
     career:
       'Equipment installation or signaling, with clear procedures, suits you. Asking for help is a skill too.',
   },
@@ -58,7 +58,7 @@ export const woodReadings: DayPillarReadings = {
       'You say little and stay loyal. You like time alone, yet drop everything for your own people.',
     strengths: 'You lock up and clear up just as well when nobody is watching.',
     wealth:
-      'Earning for your family gives you strength. Affection does not oblige you to take on every request.',
+      'Earning for your family gives you strength. Caring for people does not mean taking on every request.',
     career:
       'Posts of trust fit you, such as a materials store or an out-of-town site. Old contacts bring the next job.',
   },
