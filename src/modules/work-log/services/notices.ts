@@ -5,7 +5,7 @@ import { getSiteKey } from './sites';
 import type { WorkEntry } from './workEntry';
 
 /** Pension and health insurance can apply from this many days in a month with one employer. */
-export const SOCIAL_INSURANCE_DAY_COUNT = 8;
+const SOCIAL_INSURANCE_DAY_COUNT = 8;
 
 export interface MinimumWageShortfall {
   hourlyWon: number;

@@ -13,8 +13,8 @@ export const MAX_WORKED_MINUTES = MINUTES_PER_DAY;
 export const MAX_PAY_WON = 2_000_000;
 export const MAX_SITE_LENGTH = 60;
 export const MAX_MEMO_LENGTH = 300;
-export const MIN_ENTRY_DATE = '2000-01-01';
-export const MAX_ENTRY_DATE = '2099-12-31';
+const MIN_ENTRY_DATE = '2000-01-01';
+const MAX_ENTRY_DATE = '2099-12-31';
 
 const timeSchema = z.iso.time({ precision: -1 });
 const wonSchema = z.int().min(0).max(MAX_PAY_WON);

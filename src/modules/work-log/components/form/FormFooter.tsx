@@ -28,7 +28,7 @@ export function FormFooter({ control, onSave, onDelete }: FormFooterProps): Reac
       {errors.root?.message && <Notice tone="error" message={errors.root.message} />}
       {draft && (
         <View accessible style={styles.summary}>
-          <AppText variant="bodySmall" color="textSecondary" numberOfLines={1} style={styles.work}>
+          <AppText variant="bodySmall" color="textSecondary" numberOfLines={2} style={styles.work}>
             {joinDetails([
               formatKoreaTime(draft.date, 'monthDay', language),
               describeEntryWork({ ...draft, shift: null }, t),

@@ -11,13 +11,18 @@ import { getSiteKey, groupBySite } from '../../services/sites';
 
 /** Stored months, not calendar months, so that the chips survive a winter without work. */
 const RECENT_MONTH_COUNT = 3;
+/** Bounds the work once another screen has loaded every month into the store. */
+const RECENT_ENTRY_COUNT = 200;
 const MAX_SITE_COUNT = 8;
 
 /** Before the first entry there are no sites, and the reinstall warning is shown instead. */
 export function RecentSiteChips({ form }: { form: EntryForm }): ReactNode {
   const { t } = useTranslation();
   const { entries, isLoading } = useStoredMonths(RECENT_MONTH_COUNT);
-  const recentSites = useMemo(() => groupBySite(entries).slice(0, MAX_SITE_COUNT), [entries]);
+  const recentSites = useMemo(
+    () => groupBySite(entries.slice(-RECENT_ENTRY_COUNT)).slice(0, MAX_SITE_COUNT),
+    [entries],
+  );
   const typedSiteKey = getSiteKey(useWatch({ control: form.control, name: 'site' }));
 
   function selectSite(siteKey: string): void {
