@@ -1,3 +1,6 @@
+import { Buffer } from 'node:buffer';
+import { readFileSync } from 'node:fs';
+
 import { workLog as english } from '../src/lib/i18n/translations/en/work-log';
 import { workLog as korean } from '../src/lib/i18n/translations/ko/work-log';
 import { getKoreaDate } from '../src/lib/korea-time';
@@ -38,6 +41,16 @@ async function swipeLeft(locator, distance) {
   await mouse.down();
   await mouse.move(startX - distance, y + height / 2, { steps: 20 });
   await mouse.up();
+}
+
+function clickButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function pickBackup(page, buttonName, file) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickButton(page, buttonName);
+  await (await fileChooser).setFiles(file);
 }
 
 function buildYearOfEntries() {
@@ -97,6 +110,51 @@ test('swiping the calendar shows the next month', async ({ openApp }) => {
   await expect(page.getByTestId(`work-log-day-${addMonths(CURRENT_MONTH, 1)}-01`)).toBeVisible();
 });
 
+test('a day typed key by key in Korean survives a reload', async ({ openApp }) => {
+  const page = await openWorkLog(openApp, [], { language: 'ko' });
+  const getField = (name) => page.getByRole('textbox', { name, exact: true });
+
+  await clickButton(page, korean.addEntry);
+  await getField(korean.form.site).pressSequentially('평택 현장');
+  await getField(korean.form.hours).pressSequentially('１２시간 반');
+  await page.getByRole('radio', { name: korean.form.payModes.manDays }).click();
+  await getField(korean.form.dayRate).pressSequentially('15만5천');
+  await getField(korean.form.manDays).clear();
+  await getField(korean.form.manDays).pressSequentially('1,5');
+  await clickButton(page, '저장');
+  await expect(page.getByText(korean.entry.saved)).toBeVisible();
+  await page.reload();
+  await page.getByTestId('tab-work-log').click();
+
+  await expect(page.getByTestId(`work-log-entry-${TODAY}`)).toContainText(
+    '평택 현장232,500원12시간 30분 · 1.5공수',
+  );
+});
+
+test('a backup saved with a byte order mark and CRLF restores on another phone', async ({
+  openApp,
+}) => {
+  const oldPhone = await openWorkLog(openApp, [buildEntry({ date: TODAY })]);
+  await oldPhone.getByTestId('work-log-open-backup').click();
+  const download = oldPhone.waitForEvent('download');
+  await clickButton(oldPhone, english.backup.exportAction);
+  const backupText = readFileSync(await (await download).path(), 'utf8');
+
+  const newPhone = await openWorkLog(openApp, []);
+  await newPhone.getByTestId('work-log-open-backup').click();
+  await pickBackup(newPhone, english.backup.pickFile, {
+    name: 'backup.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from(`\uFEFF${backupText}\r\n`),
+  });
+  await clickButton(newPhone, 'Add 1 entry');
+  await clickButton(newPhone, 'Back');
+
+  await expect(newPhone.getByTestId(`work-log-entry-${TODAY}`)).toContainText(
+    '예시물류 동탄1센터120,000 won',
+  );
+});
+
 for (const timezoneId of ['Pacific/Pago_Pago', 'Asia/Seoul', 'Pacific/Kiritimati']) {
   test(`an edited entry keeps its date in ${timezoneId}`, async ({ openApp }) => {
     const date = `${CURRENT_MONTH}-01`;
@@ -121,41 +179,38 @@ for (const [language, text, backLabel, closeLabel] of [
       const viewport = { width, height: 740 };
       const page = await openWorkLog(openApp, buildYearOfEntries(), { language, viewport });
       const capturePage = (name) => saveScreenshot(page, `work-log-${name}-${language}-${width}`);
-      const clickButton = (name) => page.getByRole('button', { name, exact: true }).click();
 
       await capturePage('month');
       await page.getByTestId('work-log-total-net').click();
       await capturePage('net-pay');
-      await clickButton(closeLabel);
-      await clickButton(text.month.showList);
+      await clickButton(page, closeLabel);
+      await clickButton(page, text.month.showList);
       await capturePage('list');
 
-      await clickButton(text.addEntry);
+      await clickButton(page, text.addEntry);
       await page.getByRole('radio', { name: '평택 예시건설 2공구' }).click();
       await capturePage('form');
       await page.getByText(text.form.isPaid).scrollIntoViewIfNeeded();
       await capturePage('form-pay');
-      await clickButton(backLabel);
+      await clickButton(page, backLabel);
       await page.getByTestId('confirm-dialog-confirm').click();
 
       for (const tool of ['statistics', 'statement']) {
         await page.getByTestId(`work-log-open-${tool}`).click();
         await capturePage(tool);
-        await clickButton(backLabel);
+        await clickButton(page, backLabel);
       }
 
       await page.getByTestId('work-log-open-unpaid').click();
       await capturePage('unpaid');
-      await clickButton(text.unpaid.rightsAction);
+      await clickButton(page, text.unpaid.rightsAction);
       await capturePage('rights');
-      await clickButton(backLabel);
-      await clickButton(backLabel);
+      await clickButton(page, backLabel);
+      await clickButton(page, backLabel);
 
       await page.getByTestId('work-log-open-backup').click();
       await capturePage('backup');
-      const fileChooser = page.waitForEvent('filechooser');
-      await clickButton(text.backup.pickFile);
-      await (await fileChooser).setFiles(BACKUP_PATH);
+      await pickBackup(page, text.backup.pickFile, BACKUP_PATH);
       await expect(page.getByTestId('work-log-restore-preview')).toBeVisible();
       await capturePage('restore');
     });
