@@ -11,7 +11,14 @@ for (const language of ['ko', 'en']) {
     await page.getByTestId('tab-more').click();
     await saveScreenshot(page, `settings-more-${language}`);
 
-    for (const row of ['language', 'recovery-code', 'privacy', 'terms', 'privacy-policy']) {
+    for (const row of [
+      'announcements',
+      'language',
+      'recovery-code',
+      'privacy',
+      'terms',
+      'privacy-policy',
+    ]) {
       await page.getByTestId(`more-${row}`).click();
       await saveScreenshot(page, `settings-${row}-${language}`);
       await goBack();
