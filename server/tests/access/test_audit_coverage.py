@@ -4,6 +4,7 @@ import pytest
 
 from harupum.audit.models import AuditEntry
 from tests.access.route_table import ACCESS_BY_ROUTE, MODERATOR
+from tests.access.user_ids import contains_user_id
 from tests.announcements.helpers import ANNOUNCEMENT_BODY
 from tests.draws.builders import PRIZE, WEEK, create_closed_draw
 from tests.essentials.helpers import ITEM_BODY
@@ -58,7 +59,9 @@ def bodies_by_route(member_client, other_member_client, moderator_client):
 
 
 @pytest.mark.parametrize("route", MODERATOR_WRITE_ROUTES)
-def test_write_adds_one_audit_entry(moderator_client, path_parameters, bodies_by_route, route):
+def test_write_adds_one_entry_without_user_id(
+    moderator_client, path_parameters, bodies_by_route, route
+):
     path_parameters["week_id"] = WEEK.id if route in CLOSED_DRAW_ROUTES else "2027-W02"
     method, path = route.format_map(path_parameters).split()
     query = {"prize": PRIZE} if route == "DELETE /vouchers" else None
@@ -69,3 +72,4 @@ def test_write_adds_one_audit_entry(moderator_client, path_parameters, bodies_by
     )
 
     assert count_rows(AuditEntry) == previous_count + 1, response.json
+    assert not contains_user_id(moderator_client.get("/moderation/audit-log"))

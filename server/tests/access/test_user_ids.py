@@ -3,11 +3,9 @@
 import re
 
 import pytest
-from sqlalchemy import select
 
-from harupum.accounts.models import User
-from harupum.core.extensions import db
 from tests.access.route_table import ACCESS_BY_ROUTE
+from tests.access.user_ids import contains_user_id
 from tests.moderation.helpers import send_report
 
 # An identifier in a response must be listed here, which asserts that it identifies no user.
@@ -105,14 +103,12 @@ def test_no_get_response_holds_user_id(
 ):
     requests = [route.format_map(path_parameters).split() for route in ACCESS_BY_ROUTE]
     send_report(other_member_client, {"id": path_parameters["post_id"]})
-    user_ids = db.session.scalars(select(User.id)).all()
-    user_id_pattern = re.compile("|".join(f"{value}|{value.hex}" for value in user_ids).encode())
 
     leaking_paths = [
         path
         for method, path in requests
         for client in (member_client, moderator_client)
-        if method == "GET" and user_id_pattern.search(client.get(path, buffered=True).data)
+        if method == "GET" and contains_user_id(client.get(path, buffered=True))
     ]
 
     assert leaking_paths == []
