@@ -88,7 +88,7 @@ describe('for a moderator', () => {
 
     expect(await screen.findByText('Choose a photo of the item.')).toBeVisible();
     expect(screen.getByText('Enter 2 to 60 characters.')).toBeVisible();
-    expect(screen.getByText('Enter a link that starts with https://.')).toBeVisible();
+    expect(screen.getByText('Enter the https:// link and nothing else.')).toBeVisible();
   });
 
   test('an http link is refused', async () => {
@@ -97,7 +97,7 @@ describe('for a moderator', () => {
 
     await pressButton('Save');
 
-    expect(await screen.findByText('Enter a link that starts with https://.')).toBeVisible();
+    expect(await screen.findByText('Enter the https:// link and nothing else.')).toBeVisible();
   });
 
   test('a refusal by the server keeps the input', async () => {

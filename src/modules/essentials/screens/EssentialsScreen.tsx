@@ -5,7 +5,7 @@ import HardHat from 'lucide-react-native/icons/hard-hat';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Card, DetailScreen, ScreenScrollView } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
@@ -15,6 +15,8 @@ import { colors, iconSizes, radii, spacing } from '@/theme';
 
 import { type EssentialCategory, getCategoryOptions } from '../categories';
 import { CommissionNotice } from '../components/CommissionNotice';
+
+const MIN_TILE_WIDTH = 120;
 
 const CATEGORY_ICONS: Record<EssentialCategory, LucideIcon> = {
   shoes: Footprints,
@@ -26,6 +28,7 @@ const CATEGORY_ICONS: Record<EssentialCategory, LucideIcon> = {
 
 export function EssentialsScreen({ navigation }: ScreenProps<'Essentials'>): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <DetailScreen title={t('essentials.title')}>
@@ -39,7 +42,7 @@ export function EssentialsScreen({ navigation }: ScreenProps<'Essentials'>): Rea
                 <Card
                   key={category}
                   onPress={() => navigation.navigate('EssentialItems', { category })}
-                  style={styles.tile}
+                  style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
                   testID={`essentials-category-${category}`}
                 >
                   <View style={styles.icon}>
@@ -60,6 +63,6 @@ export function EssentialsScreen({ navigation }: ScreenProps<'Essentials'>): Rea
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexBasis: '40%', flexGrow: 1, alignItems: 'center' },
+  tile: { flexGrow: 1, alignItems: 'center' },
   icon: { padding: spacing.md, borderRadius: radii.pill, backgroundColor: colors.primaryTint },
 });

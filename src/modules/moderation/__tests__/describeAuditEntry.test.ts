@@ -24,6 +24,12 @@ test.each([
   expect(describeInKorean({ details }).details[0].value).toBe(expectedValue);
 });
 
+test('puts the note last', () => {
+  const { details } = describeInKorean({ details: { note: '메일로 접수', reason: 'takedown' } });
+
+  expect(details.map(({ label }) => label)).toEqual(['사유', '메모']);
+});
+
 test('names the week of a draw', () => {
   const { details } = describeInKorean({ targetType: 'draw', targetId: '2027-W01' });
 

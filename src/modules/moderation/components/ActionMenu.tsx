@@ -82,6 +82,7 @@ function BlockRow({
     <>
       <ListRow
         variant="plain"
+        destructive
         icon={UserX}
         title={t('moderation.block.action', { nickname })}
         subtitle={t('moderation.block.hint')}

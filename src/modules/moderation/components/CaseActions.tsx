@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui';
+import { Button, ButtonRow } from '@/components/ui';
 import {
   type ModerationCase,
   useDismissReportsMutation,
@@ -35,46 +35,42 @@ export function CaseActions({ moderationCase, onOpenForm }: CaseActionsProps): R
 
   return (
     <View style={styles.actions}>
-      <View style={styles.row}>
+      <ButtonRow>
         {contentStatus === 'hidden' ? (
           <ConfirmedActionButton
             action="restore"
+            variant="secondary"
             sendRequest={() => restoreContent(request)}
-            style={styles.button}
           />
         ) : (
           <ConfirmedActionButton
             action="dismiss"
+            variant="secondary"
             sendRequest={() => dismissReports(request)}
-            style={styles.button}
           />
         )}
         {contentStatus === 'hidden' && status === 'open' && (
           <ConfirmedActionButton
             action="keepHidden"
-            variant="danger"
             sendRequest={() => keepContentHidden(request)}
-            style={styles.button}
           />
         )}
         {contentStatus === 'visible' && (
           <Button
             size="small"
-            variant="danger"
+            variant="outline"
             label={t('moderation.hide.action')}
             onPress={() => openForm('hide')}
-            style={styles.button}
           />
         )}
-      </View>
-      <View style={styles.row}>
+      </ButtonRow>
+      <ButtonRow>
         {contentStatus === 'hidden' && (
           <Button
             size="small"
             variant="text"
             label={t('moderation.hide.changeReason')}
             onPress={() => openForm('hide')}
-            style={styles.button}
           />
         )}
         {moderationCase.authorNickname !== null && (
@@ -83,16 +79,13 @@ export function CaseActions({ moderationCase, onOpenForm }: CaseActionsProps): R
             variant="dangerText"
             label={t('moderation.suspend.action')}
             onPress={() => openForm('suspend')}
-            style={styles.button}
           />
         )}
-      </View>
+      </ButtonRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { gap: spacing.sm },
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
 });

@@ -30,7 +30,7 @@ export const CaseCard = memo(function CaseCard({
       <View style={styles.header}>
         <View style={styles.author}>
           <AppText variant="bodyStrong">
-            {moderationCase.authorNickname ?? t('moderation.deletedUser')}
+            {moderationCase.authorNickname ?? t('community.deletedUser')}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {t(`moderation.targetTypes.${moderationCase.targetType}`)} · {queuedAt}

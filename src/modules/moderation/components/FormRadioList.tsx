@@ -21,7 +21,7 @@ export function FormRadioList<Values extends FieldValues>({
 
   return (
     <Field label={label} error={fieldState.error?.message}>
-      <View role="radiogroup" aria-label={label}>
+      <View role="radiogroup" aria-label={label} style={styles.group}>
         {options.map((option) => {
           const isChecked = option.value === field.value;
           const Icon = isChecked ? CircleCheck : Circle;
@@ -46,6 +46,7 @@ export function FormRadioList<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
+  group: { marginHorizontal: -spacing.md },
   option: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -22,7 +22,7 @@ export function SuspendForm({
     duration: z.enum(DURATIONS, t('moderation.suspend.durationRequired')),
   });
   const { control, handleSubmit } = useForm({ resolver: zodResolver(schema) });
-  const nickname = authorNickname ?? t('moderation.deletedUser');
+  const nickname = authorNickname ?? t('community.deletedUser');
 
   const submitSuspension = handleSubmit(async ({ duration }) => {
     const result = await createSuspension({ suspensionInput: { targetType, targetId, duration } });

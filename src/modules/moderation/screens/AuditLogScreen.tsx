@@ -40,7 +40,7 @@ const AuditEntryCard = memo(function AuditEntryCard({ entry }: { entry: AuditEnt
   const translator = useTranslation();
   const navigation = useNavigation();
   const { title, details, postId } = describeAuditEntry(entry, translator);
-  const moderator = entry.moderatorNickname ?? translator.t('moderation.deletedUser');
+  const moderator = entry.moderatorNickname ?? translator.t('community.deletedUser');
 
   return (
     <Card onPress={postId ? () => navigation.navigate('PostDetail', { postId }) : undefined}>

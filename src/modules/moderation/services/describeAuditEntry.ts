@@ -11,12 +11,12 @@ export interface AuditDescription {
 
 export function describeAuditEntry(entry: AuditEntry, translator: Translator): AuditDescription {
   const { t } = translator;
-  const { postId, ...details } = entry.details;
-  const values = entry.targetType === 'draw' ? { week: entry.targetId, ...details } : details;
+  const { postId, note = '', ...details } = entry.details;
+  const week = entry.targetType === 'draw' ? entry.targetId : '';
 
   return {
     title: translateServerName('audit.actions', entry.action, t),
-    details: Object.entries(values)
+    details: Object.entries({ week, ...details, note })
       .filter(([, value]) => value !== '')
       .map(([name, value]) => ({
         label: translateServerName('audit.details', name, t),
@@ -38,7 +38,7 @@ function formatDetail(name: string, value: unknown, { t, language }: Translator)
     case 'duration':
       return translateServerName('durations', String(value), t);
     case 'memberNickname':
-      return String(value ?? t('moderation.deletedUser'));
+      return String(value ?? t('community.deletedUser'));
     case 'amountWon':
       return formatWon(Number(value), language);
     default:

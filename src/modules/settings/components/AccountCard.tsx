@@ -37,7 +37,7 @@ export function AccountCard(): ReactNode {
         <UserRound size={iconSizes.lg} color={colors.primary} />
       </View>
       <View accessible style={styles.texts}>
-        <AppText variant="title" testID="more-nickname">
+        <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit testID="more-nickname">
           {member.nickname}
         </AppText>
         <AppText variant="bodySmall" color="textSecondary">

@@ -36,7 +36,7 @@ export const essentials = {
     name: 'Name',
     nameInvalid: 'Enter %{minimum} to %{maximum} characters.',
     link: 'Affiliate link',
-    linkInvalid: 'Enter a link that starts with https://.',
+    linkInvalid: 'Enter the https:// link and nothing else.',
     linkTooLong: "This link is too long. Use the store's short link.",
     saved: 'Item saved',
   },

@@ -1,5 +1,4 @@
 export const moderation = {
-  deletedUser: '(deleted user)',
   targetTypes: { post: 'Post', comment: 'Comment' },
   reasons: {
     spam: 'Spam or advertising',

@@ -38,7 +38,7 @@ export const essentials: typeof english = {
     name: '상품 이름',
     nameInvalid: '%{minimum}~%{maximum}자로 적어 주세요.',
     link: '제휴 링크',
-    linkInvalid: 'https://로 시작하는 링크를 넣어 주세요.',
+    linkInvalid: 'https://로 시작하는 링크만 넣어 주세요.',
     linkTooLong: '링크가 너무 길어요. 쇼핑몰의 단축 링크를 써 주세요.',
     saved: '상품을 저장했어요',
   },

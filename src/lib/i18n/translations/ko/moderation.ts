@@ -1,7 +1,6 @@
 import type { moderation as english } from '../en/moderation';
 
 export const moderation: typeof english = {
-  deletedUser: '(탈퇴한 회원)',
   targetTypes: { post: '글', comment: '댓글' },
   reasons: {
     spam: '광고·도배',
@@ -99,7 +98,7 @@ export const moderation: typeof english = {
     draws: '추첨·쿠폰 관리',
     drawsHint: '경품, 재고, 추첨 결과',
     incentives: '인센티브 관리',
-    incentivesHint: '공지 올리기와 내리기',
+    incentivesHint: '소식 올리기와 내리기',
     essentials: '필수템 관리',
     essentialsHint: '상품, 순서, 링크',
     announcements: '공지사항',
