@@ -15,11 +15,11 @@ from harupum.notifications.models import (
 )
 from harupum.notifications.service import (
     delete_member_notifications,
-    delete_reply_notifications,
     notify_draw_result,
     notify_moderation_outcome,
 )
 from tests.notifications.helpers import AlertPrefFactory, get_inbox, register_push_token, send_reply
+from tests.support.community import create_comment, create_post
 from tests.support.concurrency import TIMEOUT_SECONDS, start_in_transaction, wait_until_blocked
 from tests.support.factories import UserFactory
 from tests.support.queries import count_rows
@@ -89,14 +89,23 @@ def test_repeated_reply_notifies_once(member_client, member, other_member):
     assert len(get_inbox(member_client)) == 1
 
 
-def test_deleting_a_reply_notification_keeps_the_others(member_client, member, other_member):
-    comment_id = uuid4()
-    send_reply(member, UserFactory(), comment_id=comment_id)
-    send_reply(member, other_member)
+def test_deleting_a_comment_deletes_only_its_notification(member_client, other_member_client):
+    post = create_post(member_client)
+    comment = create_comment(other_member_client, post)
+    create_comment(other_member_client, post)
 
-    delete_reply_notifications(comment_id)
+    other_member_client.delete(f"/comments/{comment['id']}")
 
-    assert [item["actorNickname"] for item in get_inbox(member_client)] == [other_member.nickname]
+    assert len(get_inbox(member_client)) == 1
+
+
+def test_deleting_a_post_deletes_its_reply_notifications(member_client, other_member_client):
+    post = create_post(member_client)
+    create_comment(other_member_client, post)
+
+    member_client.delete(f"/posts/{post['id']}")
+
+    assert get_inbox(member_client) == []
 
 
 def test_moderation_outcome_arrives_with_every_toggle_off(member_client, member):
