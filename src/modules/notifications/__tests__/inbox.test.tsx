@@ -80,13 +80,21 @@ describe('inbox', () => {
     await expectBadge('');
   });
 
+  test('only an unread notification is marked as new', async () => {
+    await renderWithInbox([createReply(), { ...createReply(), isRead: true }], {
+      route: ['Inbox'],
+    });
+
+    expect(await screen.findAllByLabelText('New')).toHaveLength(1);
+  });
+
   test('an expired alert is marked as ended, not as new', async () => {
     const alert = { ...createFakeIncentiveAlert(createFakeNotice()), isExpired: true };
 
     await renderWithInbox([alert], { route: ['Inbox'] });
 
     expect(await screen.findByText('Ended')).toBeVisible();
-    expect(screen.queryByText('New')).toBeNull();
+    expect(screen.queryByLabelText('New')).toBeNull();
   });
 });
 

@@ -12,7 +12,7 @@ import type { Notification } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useAppDispatch } from '@/lib/redux';
 import { formatTimeAgo } from '@/lib/time-ago';
-import { iconSizes, radii, spacing, tones } from '@/theme';
+import { colors, iconSizes, radii, spacing, tones } from '@/theme';
 
 import { describeNotification } from '../services/describeNotification';
 import { getNotificationLink, openNotification } from '../services/notificationLink';
@@ -60,10 +60,12 @@ export const NotificationRow = memo(function NotificationRow({
           <AppText variant="caption" color="textSecondary">
             {formatTimeAgo(createdAt, now, translator)}
           </AppText>
-          {isNew && <Badge tone="success" label={t('notifications.inbox.unread')} />}
           {isExpired && <Badge label={t('notifications.incentives.statuses.expired')} />}
         </View>
       </View>
+      {isNew && (
+        <View role="img" aria-label={t('notifications.inbox.unread')} style={styles.unreadDot} />
+      )}
     </Card>
   );
 });
@@ -72,6 +74,13 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   iconCircle: { padding: spacing.sm, borderRadius: radii.pill },
   texts: { flex: 1 },
+  unreadDot: {
+    width: spacing.sm,
+    height: spacing.sm,
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -139,8 +139,8 @@ describe('draw detail', () => {
     await openPastDraw();
 
     expect(screen.getByText('3 + 6 + 15 + 25 + 35 + 42 = 126')).toBeVisible();
-    expect(screen.getByText('126 × 21 = 2646')).toBeVisible();
-    expect(screen.getByText('2646 ÷ 10 = 264, remainder 6')).toBeVisible();
+    expect(screen.getByText('126 × 21 = 2,646')).toBeVisible();
+    expect(screen.getByText('2,646 ÷ 10 = 264, remainder 6')).toBeVisible();
   });
 
   test("lists the member's ticket indices", async () => {

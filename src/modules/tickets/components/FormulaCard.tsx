@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText, Card, Divider } from '@/components/ui';
 import type { Draw } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
+import { formatInteger } from '@/lib/money';
 
 interface FormulaCardProps {
   draw: Draw;
@@ -21,10 +22,18 @@ export function FormulaCard({ draw }: FormulaCardProps): ReactNode {
   const remainder = product % ticketCount;
   const steps = [
     { label: t('tickets.formula.sum'), equation: `${winningNumbers.join(' + ')} =\u00a0${sum}` },
-    { label: t('tickets.formula.product'), equation: `${sum} × ${bonus} = ${product}` },
+    {
+      label: t('tickets.formula.product'),
+      equation: `${sum} × ${bonus} = ${formatInteger(product)}`,
+    },
     {
       label: t('tickets.formula.remainder'),
-      equation: t('tickets.formula.division', { product, ticketCount, quotient, remainder }),
+      equation: t('tickets.formula.division', {
+        product: formatInteger(product),
+        ticketCount: formatInteger(ticketCount),
+        quotient: formatInteger(quotient),
+        remainder: formatInteger(remainder),
+      }),
     },
   ];
 

@@ -36,6 +36,7 @@ export const PrizePanel = memo(function PrizePanel({ prize }: PrizePanelProps): 
       {status === 'awaitingVoucher' && <Notice message={t('tickets.prize.awaitingVoucher')} />}
       {status === 'ready' && (
         <Button
+          variant="outline"
           label={t('tickets.prize.claim')}
           loading={claim.isLoading}
           onPress={() => claimPrize({ prizeId: prize.id }).unwrap().catch(showError)}
