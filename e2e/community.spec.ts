@@ -8,6 +8,13 @@ async function fillPost(page, title, body = 'Heavy work, but the breaks were kep
   await page.getByTestId('composer-body').fill(body);
 }
 
+async function fillReview(page, title) {
+  await page.getByLabel('Site name').fill('Dongtan Center');
+  await page.getByRole('radio', { name: 'Logistics' }).click();
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await fillPost(page, title);
+}
+
 async function addPhotos(page, photoCount) {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByTestId('composer-add-photos').click();
@@ -33,10 +40,7 @@ test('a review with a photo is read by a second member and by a visitor', async 
   const title = `Review ${createNickname()}`;
   const authorPage = await openApp({ account: await server.registerMember() });
   await authorPage.getByRole('button', { name: 'Write a post' }).click();
-  await authorPage.getByLabel('Site name').fill('Dongtan Center');
-  await authorPage.getByRole('radio', { name: 'Logistics' }).click();
-  await authorPage.getByRole('radio', { name: '4 stars' }).click();
-  await fillPost(authorPage, title);
+  await fillReview(authorPage, title);
   await addPhotos(authorPage, 1);
   await authorPage.getByLabel("Day's pay").fill('137,000');
   await authorPage.getByTestId('composer-submit').click();
@@ -88,6 +92,19 @@ test('a post written offline appears once after reconnection', async ({ openApp,
   await expect(page.getByTestId('post-card').filter({ hasText: title })).toHaveCount(1);
   await expect(page.getByTestId('queued-post')).toHaveCount(0);
   expect((await member.http.get('/me/posts')).data.items).toHaveLength(1);
+});
+
+test('a scrolled feed returns to the top to show a queued post', async ({ openApp, server }) => {
+  const page = await openApp({ account: await server.registerMember() });
+  await page.getByTestId('post-card').first().hover();
+  await page.mouse.wheel(0, 1000);
+  await page.context().setOffline(true);
+
+  await page.getByRole('button', { name: 'Write a post' }).click();
+  await fillReview(page, 'Written further down');
+  await page.getByTestId('composer-submit').click();
+
+  await expect(page.getByTestId('queued-post')).toBeInViewport();
 });
 
 test('a comment from a second browser context appears without a refresh', async ({

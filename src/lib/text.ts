@@ -1,3 +1,6 @@
+/** The longest search keyword that the server accepts. */
+export const MAX_KEYWORD_LENGTH = 50;
+
 /** Returns `text` as the server stores it: in NFC and trimmed. */
 export function normalizeText(text: string): string {
   return text.normalize('NFC').trim();

@@ -107,7 +107,7 @@ export function AgeGateScreen({ navigation }: ScreenProps<'AgeGate'>): ReactNode
     </Screen>
   ) : (
     <DetailScreen title={t('auth.signUp')} scrollable footer={footer}>
-      <StepHeading title={t('auth.prompt.title')} message={t('auth.prompt.message')} />
+      <StepHeading title={t('auth.prompt.signUpTitle')} message={t('auth.prompt.message')} />
       {fields}
     </DetailScreen>
   );

@@ -35,7 +35,9 @@ export const CommentRow = memo(function CommentRow({
     <Card testID="comment-row">
       <View style={styles.header}>
         {isByPostAuthor && <Badge tone="success" label={t('community.comments.postAuthor')} />}
-        <Byline content={comment} />
+        <View style={styles.byline}>
+          <Byline content={comment} />
+        </View>
         {comment.isAuthor ? (
           <IconButton
             icon={Trash}
@@ -74,5 +76,6 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.md,
     marginRight: -spacing.md,
   },
+  byline: { flex: 1, paddingVertical: spacing.md },
   deletedBody: { textDecorationLine: 'line-through' },
 });

@@ -1,4 +1,6 @@
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import type { ViewStyle } from 'react-native';
 
 import { PagedList } from '@/components/PagedList';
@@ -31,8 +33,18 @@ export function PostList({
   empty,
   contentContainerStyle,
 }: PostListProps): ReactNode {
-  const queuedCards = useQueueItems('createPost')
-    .filter(({ write }) => board === undefined || write.post.board === board)
+  const listRef = useRef<FlashListRef<PostSummary>>(null);
+  const queuedItems = useQueueItems('createPost').filter(
+    ({ write }) => board === undefined || write.post.board === board,
+  );
+  const newestItemId = queuedItems.at(-1)?.id;
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    if (newestItemId) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [newestItemId]);
+
+  const queuedCards = queuedItems
     .filter(
       (item) =>
         !query.items.some(
@@ -50,6 +62,7 @@ export function PostList({
 
   return (
     <PagedList
+      ref={listRef}
       query={query}
       renderItem={renderPost}
       keyExtractor={getPostKey}

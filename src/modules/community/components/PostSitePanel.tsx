@@ -9,7 +9,7 @@ import { AppText, Badge, ListRow, StarRating } from '@/components/ui';
 import type { Post } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { formatWon } from '@/lib/money';
-import { colors, iconSizes, radii, spacing } from '@/theme';
+import { colors, iconSizes, spacing } from '@/theme';
 
 import { ANSWER_NAMES } from '../services/boards';
 
@@ -69,11 +69,10 @@ export function PostSitePanel({ post }: { post: Post }): ReactNode {
 
 const styles = StyleSheet.create({
   panel: {
-    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
-    borderWidth: 1,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
     borderColor: colors.border,
-    borderRadius: radii.control,
   },
   review: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   answers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },

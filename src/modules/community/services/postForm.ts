@@ -12,7 +12,7 @@ import { type Board, BOARDS, hasSiteField } from './boards';
 export const MAX_PHOTO_COUNT = 5;
 export const TITLE_LENGTH = { min: 2, max: 60 };
 export const BODY_LENGTH = { min: 10, max: 5000 };
-export const MAX_SITE_NAME_LENGTH = 60;
+const MAX_SITE_NAME_LENGTH = 60;
 const PAY_WON = { min: 10_000, max: 2_000_000 };
 
 /** The shape of the form, which is also the stored format of a draft. */

@@ -44,7 +44,8 @@ export function selectUnlistedFailureCount(state: RootState, board: Board): numb
 
 /** Counts the items that wait for a sign-in after the session was lost. */
 export function selectPausedItemCount(state: RootState): number {
-  return selectMember(state) ? 0 : omitLikes(selectStoredItems(state) ?? []).length;
+  if (selectMember(state)) return 0;
+  return omitLikes(selectStoredItems(state) ?? []).filter(({ failure }) => !failure).length;
 }
 
 /**

@@ -7,6 +7,7 @@ export const auth = {
   needsConnection: "You're offline. This step needs a connection.",
   prompt: {
     title: 'Sign in to continue',
+    signUpTitle: 'Sign up to continue',
     message: 'All you need is a nickname. We never ask for your name or phone number.',
     action: 'Sign up or sign in',
   },

@@ -9,6 +9,7 @@ export const auth: typeof english = {
   needsConnection: '인터넷이 끊겼어요. 연결한 뒤에 계속할 수 있어요.',
   prompt: {
     title: '로그인이 필요해요',
+    signUpTitle: '가입하면 쓸 수 있어요',
     message: '닉네임만 정하면 돼요. 이름이나 전화번호는 묻지 않아요.',
     action: '가입 또는 로그인',
   },

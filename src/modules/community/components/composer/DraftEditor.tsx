@@ -45,6 +45,7 @@ export function DraftEditor({ draft, blankValues, privateSiteName }: DraftEditor
 
   return (
     <PostFormView
+      title={t('community.composer.title')}
       form={form}
       onSubmit={(values) => submitPost(toCreatePostWrite(values))}
       privateSiteName={privateSiteName}

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
 import type { Post } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { useAppDispatch } from '@/lib/redux';
 import type { QueueItem } from '@/lib/write-queue';
 
@@ -21,6 +22,7 @@ interface PostEditorProps {
 export function PostEditor(props: PostEditorProps): ReactNode {
   // Submitting changes the queue and the cached post, which must not reach the open form.
   const [{ initialValues, publishedPost, failedItem }] = useState(props);
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const form = usePostForm(initialValues);
   const { getValues } = form;
@@ -37,6 +39,7 @@ export function PostEditor(props: PostEditorProps): ReactNode {
 
   return (
     <PostFormView
+      title={t('community.composer.editTitle')}
       form={form}
       publishedPost={publishedPost}
       initialRefusal={failedItem?.failure}

@@ -25,6 +25,7 @@ import { TitleAndBodyFields } from './TitleAndBodyFields';
 const FIELD_NAMES = ['siteName', 'industry', 'rating', 'title', 'body', 'payWon'] as const;
 
 interface PostFormViewProps {
+  title: string;
   form: PostForm;
   /** Resolves to the refusal, or to null if the post was sent or queued. */
   onSubmit: (values: PostFormValues) => Promise<ApiError | null>;
@@ -38,6 +39,7 @@ interface PostFormViewProps {
 
 /** The screen for writing or editing a post. */
 export function PostFormView({
+  title,
   form,
   onSubmit,
   publishedPost,
@@ -99,7 +101,7 @@ export function PostFormView({
 
   return (
     <DetailScreen
-      title={t(publishedPost ? 'community.composer.editTitle' : 'community.composer.title')}
+      title={title}
       scrollable
       scrollRef={scrollRef}
       footer={isSuspended ? <SuspensionNotice /> : submitControls}

@@ -8,12 +8,11 @@ import { AppText, Card, FormTextField, Touchable } from '@/components/ui';
 import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useServerQuery } from '@/lib/server-data';
-import { hasLengthBetween } from '@/lib/text';
+import { hasLengthBetween, MAX_KEYWORD_LENGTH } from '@/lib/text';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 import { colors, iconSizes, radii, spacing } from '@/theme';
 
 import type { PostForm } from '../../hooks/usePostForm';
-import { MAX_SITE_NAME_LENGTH } from '../../services/postForm';
 
 const SUGGESTION_COUNT = 4;
 
@@ -30,7 +29,7 @@ export function SiteNameField({ form, label, privateSiteName }: SiteNameFieldPro
   const siteName = useWatch({ control: form.control, name: 'siteName' });
   const [typedText, setTypedText] = useState('');
   const keyword = useDebouncedValue(typedText.trim());
-  const shouldSuggest = typedText !== '' && hasLengthBetween(keyword, 1, MAX_SITE_NAME_LENGTH);
+  const shouldSuggest = typedText !== '' && hasLengthBetween(keyword, 1, MAX_KEYWORD_LENGTH);
   const { data } = useServerQuery(
     api.endpoints.listSites,
     shouldSuggest ? { q: keyword, limit: SUGGESTION_COUNT } : skipToken,
