@@ -32,13 +32,9 @@ Columns = TypeVarTuple("Columns")
 
 def create_search_column(*source_column_names: str) -> MappedColumn[str]:
     """Declare the generated `search_text` column of a model."""
-    return mapped_column(Text, build_search_expression(*source_column_names), deferred=True)
-
-
-def build_search_expression(*source_column_names: str) -> Computed:
-    """Join the normalized columns with a space, so that no word matches across two of them."""
     parts = [f"normalize_search_text({name})" for name in source_column_names]
-    return Computed(" || ' ' || ".join(parts), persisted=True)
+    # The space keeps a word from matching across two columns.
+    return mapped_column(Text, Computed(" || ' ' || ".join(parts), persisted=True), deferred=True)
 
 
 def create_search_index(table_name: str) -> Index:
@@ -69,6 +65,7 @@ def filter_by_keyword(
     primary_key: InstrumentedAttribute[Any],
     search_text: InstrumentedAttribute[str],
     row_count: int,
+    probe_statement: Select[Any, str] | None = None,
 ) -> Select[*Columns]:
     """Restrict `statement` so that its first `row_count` rows are its first matches of `keyword`.
 
@@ -77,8 +74,12 @@ def filter_by_keyword(
     The GIN index is unordered, so it is slow for a frequent keyword, and an ordered scan is slow
     for a rare one. The planner cannot estimate which applies. The query therefore probes the first
     `PROBE_ROW_COUNT` rows in order, and reads the GIN index only if they hold too few matches.
+    If no index has the order of `statement`, `probe_statement` selects the `primary_key` and the
+    `search_text` of those rows.
     """
-    probe = statement.with_only_columns(primary_key, search_text).limit(PROBE_ROW_COUNT).subquery()
+    if probe_statement is None:
+        probe_statement = statement.with_only_columns(primary_key, search_text)
+    probe = probe_statement.limit(PROBE_ROW_COUNT).subquery()
     probe_matches = (
         select(probe.c[0]).where(_contains_words(probe.c[1], keyword)).limit(row_count).subquery()
     )

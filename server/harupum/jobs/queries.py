@@ -11,6 +11,7 @@ from sqlalchemy import (
     Select,
     SQLColumnExpression,
     Text,
+    any_,
     func,
     literal,
     select,
@@ -21,7 +22,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 
 from harupum.core.industry import Industry
 from harupum.core.korea_time import get_korea_today
-from harupum.core.text_search import filter_by_keyword, match_keyword
+from harupum.core.text_search import PROBE_ROW_COUNT, filter_by_keyword
 from harupum.jobs.duplicates import has_preferred_copy
 from harupum.jobs.models import JobListing, JobListingRegion
 from harupum.jobs.pay import PayPeriod
@@ -42,6 +43,30 @@ class JobFilters:
     pay_period: PayPeriod | None = None
     region_code: str | None = None
     keyword: str = ""
+
+
+class NearestFirst:
+    """The order by `city_rank` and then newest first, and a cursor in that order.
+
+    `city_rank` is the lowest one-based index in `city_codes` of any of a listing's regions.
+    """
+
+    def __init__(self, city_codes: Sequence[str], after_rank: int, after: SortKey) -> None:
+        self._after_rank = after_rank
+        self._after = after
+        self.city_codes = literal(list(city_codes), ARRAY(Text))
+        region_code = func.unnest(JobListing.region_codes).column_valued()
+        self.city_rank = (
+            select(func.min(func.array_position(self.city_codes, region_code)))
+            .correlate(JobListing)
+            .label("city_rank")
+        )
+
+    def is_after_cursor(
+        self, rank: ColumnElement[int], sort_columns: Sequence[SQLColumnExpression[Any]]
+    ) -> ColumnElement[bool]:
+        is_older = tuple_(*sort_columns) < self._after
+        return (rank >= self._after_rank) & ((rank > self._after_rank) | is_older)
 
 
 def select_open_listings() -> Statement:
@@ -88,55 +113,50 @@ def select_newest_listings(filters: JobFilters, after: SortKey, row_count: int) 
     return statement.limit(row_count)
 
 
-def select_nearest_listings(
-    filters: JobFilters, city_codes: Sequence[str], after_rank: int, after: SortKey, row_count: int
-) -> Statement:
-    """Order listings by `city_rank`, then newest first.
-
-    `city_rank` is the lowest one-based index in `city_codes` of any of the listing's regions.
-    """
-    city_code_array = literal(list(city_codes), ARRAY(Text))
-    region_code = func.unnest(JobListing.region_codes).column_valued()
-    city_rank = (
-        select(func.min(func.array_position(city_code_array, region_code)))
-        .correlate(JobListing)
-        .label("city_rank")
+def select_nearest_listings(filters: JobFilters, order: NearestFirst, row_count: int) -> Statement:
+    statement = (
+        _select_distinct_listings(filters, JobListing)
+        .add_columns(order.city_rank)
+        .where(
+            JobListing.region_codes.overlap(order.city_codes),
+            order.is_after_cursor(order.city_rank, _LISTING_SORT_COLUMNS),
+        )
+        .order_by(order.city_rank, JobListing.posted_on.desc(), JobListing.id.desc())
+    )
+    if not filters.keyword:
+        page = _scan_cities(filters, order, row_count).subquery()
+        return statement.where(
+            JobListing.id == any_(func.array(select(page.c.id).scalar_subquery()))
+        )
+    return filter_by_keyword(
+        statement,
+        filters.keyword,
+        primary_key=JobListing.id,
+        search_text=JobListing.search_text,
+        row_count=row_count,
+        probe_statement=_scan_cities(filters, order, PROBE_ROW_COUNT),
     )
 
-    def is_after_cursor(
-        rank: ColumnElement[int], sort_columns: Sequence[SQLColumnExpression[Any]]
-    ) -> ColumnElement[bool]:
-        return (rank >= after_rank) & ((rank > after_rank) | (tuple_(*sort_columns) < after))
 
-    if filters.keyword:
-        # One read of the keyword index, instead of one for each city.
-        return (
-            _select_distinct_listings(filters, JobListing)
-            .add_columns(city_rank)
-            .where(
-                match_keyword(JobListing.search_text, filters.keyword),
-                JobListing.region_codes.overlap(city_code_array),
-                is_after_cursor(city_rank, _LISTING_SORT_COLUMNS),
-            )
-            .order_by(city_rank, JobListing.posted_on.desc(), JobListing.id.desc())
-            .limit(row_count)
-        )
-
-    cities = func.unnest(city_code_array).table_valued("code", with_ordinality="city_rank")
+def _scan_cities(filters: JobFilters, order: NearestFirst, row_count: int) -> Select[UUID, str]:
+    """Select the `id` and `search_text` of the first listings, by one ordered scan per city."""
+    cities = func.unnest(order.city_codes).table_valued("code", with_ordinality="rank")
     cities = cities.render_derived("cities")
     city_page = (
         _select_region_listings(filters, cities.c.code)
+        .with_only_columns(JobListing.id, JobListing.search_text, JobListing.posted_on)
         .where(
-            city_rank == cities.c.city_rank,
-            is_after_cursor(cities.c.city_rank, _REGION_SORT_COLUMNS),
+            order.city_rank == cities.c.rank,
+            order.is_after_cursor(cities.c.rank, _REGION_SORT_COLUMNS),
         )
         .limit(row_count)
+        .correlate(cities)
         .lateral()
     )
     return (
-        select(city_page, cities.c.city_rank)
+        select(city_page.c.id, city_page.c.search_text)
         .select_from(cities.join(city_page, true()))
-        .order_by(cities.c.city_rank, city_page.c.posted_on.desc(), city_page.c.id.desc())
+        .order_by(cities.c.rank, city_page.c.posted_on.desc(), city_page.c.id.desc())
         .limit(row_count)
     )
 

@@ -14,6 +14,7 @@ from harupum.jobs.models import JobListing, JobSourceState
 from harupum.jobs.queries import (
     FIRST_PAGE_SORT_KEY,
     JobFilters,
+    NearestFirst,
     select_nearest_listings,
     select_newest_listings,
     select_open_listings,
@@ -45,10 +46,8 @@ def list_nearest_jobs(
     after_rank, posted_on, listing_id = (
         decode_cursor(cursor, [int, date, UUID]) if cursor else (0, *FIRST_PAGE_SORT_KEY)
     )
-    statement = select_nearest_listings(
-        filters, [city.code for city in cities], after_rank, (posted_on, listing_id), limit + 1
-    )
-    rows = db.session.execute(statement).all()
+    order = NearestFirst([city.code for city in cities], after_rank, (posted_on, listing_id))
+    rows = db.session.execute(select_nearest_listings(filters, order, limit + 1)).all()
     page = build_page(rows, limit, lambda row: [row.city_rank, row.posted_on, row.id])
 
     jobs = []
