@@ -43,10 +43,11 @@ def list_sites(*, keyword: str, company: str | None, cursor: str | None, limit: 
 def get_site_detail(site_id: UUID) -> dict[str, Any]:
     """Return the page of `site_id`, or of the site that it was merged into."""
     site = get_canonical_site(site_id)
-    # A merge that commits between the two reads has deleted the summary.
     summary = db.session.get(SiteSummary, site.id)
-    if summary is None:
-        raise NotFoundError(f"The site {site.id} has just been merged.")
+    # The name is a member's text, so it disappears with the last visible post. A merge that commits
+    # between the two reads has deleted the summary.
+    if summary is None or not summary.has_visible_posts:
+        raise NotFoundError(f"The site {site_id} has no visible post.")
     tallies = read_tallies(site.id, [ReviewMetric.RATING, *ANSWER_METRICS])
     return {
         "id": site.id,

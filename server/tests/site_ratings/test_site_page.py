@@ -59,7 +59,16 @@ def test_hidden_review_counts_only_after_a_restore(add_review, get_site):
     assert get_site(review)["averageRating"] == 3
 
 
+def test_site_without_a_visible_post_is_not_found(add_review, get_site):
+    review = add_review()
+
+    hide_content(review)
+
+    assert get_site(review)["code"] == "not_found"
+
+
 def test_editing_the_site_name_moves_the_rating(member_client, get_site):
+    create_post(member_client, board="qna", siteName=SITE_NAME)
     review = create_review(member_client)
 
     moved_review = member_client.patch(

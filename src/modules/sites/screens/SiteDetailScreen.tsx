@@ -1,3 +1,4 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Merge from 'lucide-react-native/icons/merge';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { type ReactElement, type ReactNode, useState } from 'react';
@@ -38,7 +39,19 @@ export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'
   if (!site) {
     return (
       <DetailScreen title={t('sites.detail.title')}>
-        <QueryFallback query={shareRefresh(siteQuery, postQuery)} />
+        {siteQuery.error?.code === 'not_found' ? (
+          <EmptyState
+            icon={MapPinOff}
+            title={t('sites.detail.notFoundTitle')}
+            message={t('sites.detail.notFoundMessage')}
+            action={{
+              label: t('sites.detail.findOtherSite'),
+              onPress: () => navigation.popTo('Search'),
+            }}
+          />
+        ) : (
+          <QueryFallback query={shareRefresh(siteQuery, postQuery)} />
+        )}
       </DetailScreen>
     );
   }

@@ -30,6 +30,9 @@ export const sites = {
     questions: 'Questions',
     writeReview: 'Write a review',
     askQuestion: 'Ask a question',
+    notFoundTitle: 'No posts about this site',
+    notFoundMessage: 'Its reviews and questions were deleted or hidden.',
+    findOtherSite: 'Find another site',
     empty: {
       review: 'Worked here? Write the first review.',
       qna: 'No questions yet. Ask before you go.',

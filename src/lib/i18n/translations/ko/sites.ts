@@ -32,6 +32,9 @@ export const sites: typeof english = {
     questions: '질문',
     writeReview: '후기 쓰기',
     askQuestion: '질문하기',
+    notFoundTitle: '이 현장의 글이 없어요',
+    notFoundMessage: '후기와 질문이 모두 삭제되거나 숨겨졌어요.',
+    findOtherSite: '다른 현장 찾기',
     empty: {
       review: '다녀오셨나요? 첫 후기를 남겨 주세요.',
       qna: '아직 질문이 없어요. 가기 전에 물어보세요.',
