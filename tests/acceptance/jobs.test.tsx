@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
+import { pressButton } from '../support/interactions';
 import { renderJobsTab, restartOnJobsTab, selectJobRegion } from '../support/jobs';
 import { setUpTestServer } from '../support/setUpTestServer';
 
@@ -45,8 +46,8 @@ test('acceptance check 8: Logistics and a city list only those jobs, also in air
 test('near me starts with the jobs in the nearest city', async () => {
   await renderJobsTab({ server });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Near me' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Continue' }));
+  await pressButton('Near me');
+  await pressButton('Continue');
 
   await screen.findByText('Within 30 km, nearest first');
   const [firstCard] = await screen.findAllByTestId('job-card');

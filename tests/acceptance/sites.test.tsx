@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/setUpTestServer';
 
@@ -25,7 +26,7 @@ test("a visitor gets from app start to a site's rating in two taps and one word"
   await createReview('(주)예시물류 덕평 1 센터', 4);
   await renderApp({ server, account: 'visitor' });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Search' }));
+  await pressButton('Search');
   expect(screen.getByRole('searchbox')).toHaveProp('autoFocus', true);
   fireEvent.changeText(screen.getByRole('searchbox'), '덕평');
   await screen.findByRole('heading', { name: 'Sites' });
@@ -57,10 +58,10 @@ test('a moderator merges two sites into one page', async () => {
     route: ['SiteDetail', { siteId: duplicate.siteId }],
   });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Merge sites' }));
+  await pressButton('Merge sites');
   fireEvent.changeText(screen.getByRole('searchbox'), '송도');
   await userEvent.press(await screen.findByTestId('site-card'));
-  await userEvent.press(await screen.findByRole('button', { name: 'Merge' }));
+  await pressButton('Merge');
 
   expect(await (await findRatingCard()).findByLabelText('Rated 3 out of 5')).toBeVisible();
   expect(await screen.findByText('별 5개짜리 후기')).toBeVisible();

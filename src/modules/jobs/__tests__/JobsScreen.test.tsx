@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/
 
 import { createFakeJob } from '../../../../dev/fake-api/jobs';
 import { createNetworkError } from '../../../../tests/support/createTestDevice';
+import { pressButton } from '../../../../tests/support/interactions';
 import {
   listJobQueries,
   renderJobsTab,
@@ -92,7 +93,7 @@ test('an empty result offers to clear the filters, the keyword included', async 
   await renderJobsTab();
   fireEvent.changeText(await screen.findByRole('searchbox'), '용접');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
+  await pressButton('Clear filters');
 
   expect(await screen.findAllByTestId('job-card')).toHaveLength(3);
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
@@ -137,7 +138,7 @@ test.each([
 test('the header opens the incentive notices', async () => {
   const app = await renderJobsTab({ account: 'member' });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Incentives' }));
+  await pressButton('Incentives');
 
   expect(app.getCurrentRoute().name).toBe('IncentiveNotices');
 });

@@ -1,5 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../tests/support/interactions';
 import {
   listJobQueries,
   renderJobsTab,
@@ -9,19 +11,20 @@ import {
 } from '../../../../tests/support/jobs';
 
 const ROUNDED_POSITION = { lat: 37.27, lng: 127 };
+const BUSAN = { latitude: 35.11504, longitude: 129.04141 };
 
 async function renderAndPressNearMe(locationState) {
   const app = await renderJobsTab({
     prepare: ({ services }) => Object.assign(services.location, locationState),
   });
-  await userEvent.press(await screen.findByRole('button', { name: 'Near me' }));
+  await pressButton('Near me');
   return app;
 }
 
 test('the explanation precedes the permission prompt and can be skipped', async () => {
   const app = await renderAndPressNearMe();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Not now' }));
+  await pressButton('Not now');
 
   expect(app.services.location.permission).toBe('undetermined');
   expect(screen.getByTestId('jobs-near-me')).not.toBeSelected();
@@ -30,7 +33,7 @@ test('the explanation precedes the permission prompt and can be skipped', async 
 test('coordinates are rounded to two decimals before they are sent', async () => {
   const app = await renderAndPressNearMe();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Continue' }));
+  await pressButton('Continue');
 
   await waitForJobQuery(app, ROUNDED_POSITION);
 });
@@ -38,7 +41,7 @@ test('coordinates are rounded to two decimals before they are sent', async () =>
 test('denying the permission hides near me, also after a restart', async () => {
   const app = await renderAndPressNearMe({ shouldGrantPermission: false });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Continue' }));
+  await pressButton('Continue');
 
   expect(await screen.findByText('Location is off. Choose a region instead.')).toBeOnTheScreen();
   expect(screen.queryByTestId('jobs-near-me')).toBeNull();
@@ -70,15 +73,29 @@ describe('with near me on', () => {
   });
 
   test('a restart uses the new position', async () => {
-    app.services.location.coordinates = { latitude: 35.11504, longitude: 129.04141 };
+    app.services.location.coordinates = BUSAN;
 
     await restartOnJobsTab(app);
 
     await waitForJobQuery(app, { lat: 35.12, lng: 129.04 });
   });
 
-  test('a restart without signal or position shows the cached list', async () => {
-    app.services.location.coordinates = null;
+  test('returning from a job does not read the position again', async () => {
+    const getPermission = jest.spyOn(app.services.location, 'getPermission');
+    const getCoordinates = jest.spyOn(app.services.location, 'getCoordinates');
+    await userEvent.press(screen.getAllByTestId('job-card')[0]);
+
+    await pressButton('Back');
+
+    await waitFor(() => expect(getPermission).toHaveBeenCalled());
+    expect(getCoordinates).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['without a position', null],
+    ['at another position', BUSAN],
+  ])('a restart offline %s shows the cached list', async (_name, coordinates) => {
+    app.services.location.coordinates = coordinates;
     await app.setOnline(false);
 
     await restartOnJobsTab(app);
@@ -93,5 +110,6 @@ describe('with near me on', () => {
     await restartOnJobsTab(app);
 
     await waitFor(() => expect(listJobQueries(app)).toEqual([{}]));
+    expect(await AsyncStorage.getItem('jobFilters')).not.toContain('37.27');
   });
 });

@@ -1,6 +1,7 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
+import { pressButton } from '../../../../tests/support/interactions';
 import { renderJobsTab } from '../../../../tests/support/jobs';
 import { renderApp } from '../../../../tests/support/renderApp';
 
@@ -26,7 +27,7 @@ describe('job detail', () => {
   ])('credits the source of %s and opens its page', async (jobId, notice, buttonLabel) => {
     await renderJob(jobId);
 
-    await userEvent.press(await screen.findByRole('button', { name: buttonLabel }));
+    await pressButton(buttonLabel);
 
     expect(openBrowserAsync).toHaveBeenLastCalledWith(`https://example.com/sample-jobs/${jobId}`);
     expect(screen.getByRole('link', { name: notice })).toBeVisible();

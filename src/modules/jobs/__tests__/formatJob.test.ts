@@ -15,6 +15,10 @@ test.each([
     { payPeriod: 'hour', payMinWon: 10_700, payMaxWon: 12_000 },
     ['시급 10,700~12,000원', '10,700–12,000 won/hour'],
   ],
+  [
+    { payMinWon: 150_000, payMaxWon: 165_000 },
+    ['일당 150,000~165,000원', '150,000–165,000 won/day'],
+  ],
   [{ payText: '일급 협의', payMinWon: null }, ['일급 협의', '일급 협의']],
   [{ payText: '', payPeriod: null, payMinWon: null }, ['급여 정보 없음', 'Pay not stated']],
 ])('formats the pay of %j', (overrides, expectedTexts) => {

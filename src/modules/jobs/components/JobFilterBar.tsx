@@ -1,24 +1,30 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { KeywordField } from '@/components/KeywordField';
 import { Chip, ChipGroup } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { INDUSTRIES } from '@/lib/industries';
 import { spacing } from '@/theme';
 
 import { useJobFilters } from '../hooks/useJobFilters';
-import { KeywordField } from './KeywordField';
 import { NearMeFilter } from './NearMeFilter';
 import { RegionFilter } from './RegionFilter';
 
 export function JobFilterBar(): ReactNode {
   const { t } = useTranslation();
-  const { filters, changeFilters } = useJobFilters();
+  const { filters, clearCount, changeFilters } = useJobFilters();
 
   return (
     <View>
       <View style={styles.keyword}>
-        <KeywordField />
+        <KeywordField
+          key={clearCount}
+          placeholder={t('jobs.filters.keyword')}
+          defaultKeyword={filters.keyword}
+          onChangeKeyword={(keyword) => changeFilters({ keyword })}
+          testID="jobs-keyword"
+        />
       </View>
       <ChipGroup
         scrollable

@@ -10,7 +10,7 @@ import { useTranslation } from '@/lib/i18n';
 import { usePagedQuery } from '@/lib/server-data';
 
 import { useJobFilters } from '../hooks/useJobFilters';
-import { buildJobQuery, DEFAULT_JOB_FILTERS, hasActiveFilters } from '../services/jobFilters';
+import { buildJobQuery, hasActiveFilters } from '../services/jobFilters';
 import { FilingNumber } from './FilingNumber';
 import { JobCard } from './JobCard';
 
@@ -63,7 +63,7 @@ function FilterSummary(): ReactNode {
 
 function NoJobs(): ReactNode {
   const { t } = useTranslation();
-  const { filters, changeFilters } = useJobFilters();
+  const { filters, clearFilters } = useJobFilters();
 
   return hasActiveFilters(filters) ? (
     <EmptyState
@@ -72,7 +72,7 @@ function NoJobs(): ReactNode {
       message={t(
         filters.isDailyPayOnly ? 'jobs.list.noDailyPayMessage' : 'jobs.list.noMatchMessage',
       )}
-      action={{ label: t('jobs.filters.clear'), onPress: () => changeFilters(DEFAULT_JOB_FILTERS) }}
+      action={{ label: t('jobs.filters.clear'), onPress: clearFilters }}
     />
   ) : (
     <EmptyState

@@ -1,23 +1,18 @@
-import { useCallback } from 'react';
-
 import { useAppDispatch, useAppSelector } from '@/lib/redux';
 
 import type { JobFilters } from '../services/jobFilters';
-import { filtersChanged } from '../services/jobFiltersSlice';
+import { filtersChanged, filtersCleared, type JobFiltersState } from '../services/jobFiltersSlice';
 
-interface JobFiltersState {
-  /** False until the remembered filters have been read. */
-  isLoaded: boolean;
-  filters: JobFilters;
+interface JobFilterControls extends JobFiltersState {
   changeFilters(changes: Partial<JobFilters>): void;
+  clearFilters(): void;
 }
 
-export function useJobFilters(): JobFiltersState {
+export function useJobFilters(): JobFilterControls {
   const dispatch = useAppDispatch();
-  const { isLoaded, filters } = useAppSelector((state) => state.jobFilters);
-  const changeFilters = useCallback(
-    (changes: Partial<JobFilters>) => void dispatch(filtersChanged(changes)),
-    [dispatch],
-  );
-  return { isLoaded, filters, changeFilters };
+  return {
+    ...useAppSelector((state) => state.jobFilters),
+    changeFilters: (changes) => void dispatch(filtersChanged(changes)),
+    clearFilters: () => void dispatch(filtersCleared()),
+  };
 }

@@ -1,14 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useToast } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
-import { type AppThunk, useAppDispatch } from '@/lib/redux';
+import { useAppDispatch } from '@/lib/redux';
 import { type LocationPermission, usePlatform } from '@/platform';
 
 import { roundCoordinates } from '../services/jobFilters';
 import { filtersChanged } from '../services/jobFiltersSlice';
+import { refreshPosition } from '../services/refreshPosition';
+
+// A new position reloads the list from its top, which should not follow every look at a job.
+const POSITION_REFRESH_INTERVAL_MS = 10 * 60_000;
 
 interface NearMe {
   /** Undefined until the system has answered. */
@@ -18,23 +22,6 @@ interface NearMe {
   enableNearMe(): Promise<void>;
 }
 
-/** Updates a remembered position, or forgets it if `permission` has been withdrawn. */
-function refreshCoordinates(permission: LocationPermission): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services }) => {
-    const isNearMeOn = (): boolean => getState().jobFilters.filters.coordinates !== null;
-    if (!isNearMeOn()) return;
-    if (permission !== 'granted') {
-      dispatch(filtersChanged({ coordinates: null }));
-      return;
-    }
-    // Without a fix the remembered position stays, and with it the cached list.
-    const coordinates = await services.location.getCoordinates().catch(() => null);
-    if (coordinates && isNearMeOn()) {
-      dispatch(filtersChanged({ coordinates: roundCoordinates(coordinates) }));
-    }
-  };
-}
-
 export function useNearMe(): NearMe {
   const { t } = useTranslation();
   const { location } = usePlatform();
@@ -42,13 +29,19 @@ export function useNearMe(): NearMe {
   const showToast = useToast();
   const [permission, setPermission] = useState<LocationPermission>();
   const [isLocating, setIsLocating] = useState(false);
+  const positionRefreshedAt = useRef(0);
 
   useFocusEffect(
     useCallback(() => {
       async function refreshLocation(): Promise<void> {
         const currentPermission = await location.getPermission();
         setPermission(currentPermission);
-        await dispatch(refreshCoordinates(currentPermission));
+        if (currentPermission !== 'granted') {
+          dispatch(filtersChanged({ coordinates: null }));
+        } else if (Date.now() - positionRefreshedAt.current >= POSITION_REFRESH_INTERVAL_MS) {
+          positionRefreshedAt.current = Date.now();
+          await dispatch(refreshPosition());
+        }
       }
 
       void refreshLocation();
@@ -66,6 +59,7 @@ export function useNearMe(): NearMe {
       setPermission(requestedPermission);
       if (requestedPermission === 'granted') {
         const coordinates = roundCoordinates(await location.getCoordinates());
+        positionRefreshedAt.current = Date.now();
         dispatch(filtersChanged({ coordinates, regionCode: null }));
       } else {
         showToast({ message: t('jobs.location.denied') });

@@ -1,25 +1,22 @@
 import type { Job } from '@/lib/api';
-import type { Language, Translator } from '@/lib/i18n';
+import type { Translator } from '@/lib/i18n';
 import { formatInteger } from '@/lib/money';
 import { getFullRegionName } from '@/lib/regions';
-
-/** Korean counts round amounts in units of 10,000: 2,500,000 is 250만. */
-function formatAmount(won: number, language: Language): string {
-  return language === 'ko' && won % 10_000 === 0
-    ? `${formatInteger(won / 10_000)}만`
-    : formatInteger(won);
-}
 
 /** Formats the parsed pay, or returns the source's own text if it states no amount. */
 export function formatJobPay(job: Job, { t, language }: Translator): string {
   const { payPeriod, payMinWon, payMaxWon } = job;
   if (payPeriod === null || payMinWon === null) return job.payText || t('jobs.job.noPay');
 
-  const minimum = formatAmount(payMinWon, language);
-  const amount =
-    payMaxWon !== null && payMaxWon > payMinWon
-      ? t('jobs.job.payRange', { minimum, maximum: formatAmount(payMaxWon, language) })
-      : minimum;
+  const maxWon = payMaxWon ?? payMinWon;
+  // Korean counts round amounts in units of 10,000: 2,500,000 is 250만.
+  const isInTenThousands = language === 'ko' && payMinWon % 10_000 === 0 && maxWon % 10_000 === 0;
+  const formatAmount = (won: number): string =>
+    isInTenThousands ? `${formatInteger(won / 10_000)}만` : formatInteger(won);
+
+  const minimum = formatAmount(payMinWon);
+  const maximum = formatAmount(maxWon);
+  const amount = minimum === maximum ? minimum : t('jobs.job.payRange', { minimum, maximum });
   return t(`jobs.job.pay.${payPeriod}`, { amount });
 }
 

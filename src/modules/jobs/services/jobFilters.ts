@@ -4,8 +4,6 @@ import type { ListJobsApiArg } from '@/lib/api';
 import { INDUSTRIES } from '@/lib/industries';
 import type { Coordinates } from '@/platform';
 
-export const MAX_KEYWORD_LENGTH = 50;
-
 export const jobFiltersSchema = z.object({
   keyword: z.string(),
   industry: z.enum(INDUSTRIES).nullable(),

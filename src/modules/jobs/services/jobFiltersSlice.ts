@@ -1,4 +1,4 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { appStarted } from '@/lib/app-status';
 import type { StartListening } from '@/lib/redux';
@@ -14,32 +14,50 @@ const storedFilters = createStoredValue({
   schema: jobFiltersSchema,
 });
 
+export interface JobFiltersState {
+  /** False until the remembered filters have been read. */
+  isLoaded: boolean;
+  filters: JobFilters;
+  /** Changes when the filters are cleared, so that the keyword field can drop its text. */
+  clearCount: number;
+}
+
+const initialState: JobFiltersState = {
+  isLoaded: false,
+  filters: DEFAULT_JOB_FILTERS,
+  clearCount: 0,
+};
+
+function clearFilters(state: JobFiltersState): void {
+  state.filters = DEFAULT_JOB_FILTERS;
+  state.clearCount += 1;
+}
+
 const jobFiltersSlice = createSlice({
   name: 'jobFilters',
-  initialState: { isLoaded: false, filters: DEFAULT_JOB_FILTERS },
+  initialState,
   reducers: {
-    filtersLoaded: (_state, action: PayloadAction<JobFilters>) => ({
-      isLoaded: true,
-      filters: action.payload,
-    }),
+    filtersLoaded(state, action: PayloadAction<JobFilters>) {
+      state.isLoaded = true;
+      state.filters = action.payload;
+    },
     filtersChanged(state, action: PayloadAction<Partial<JobFilters>>) {
       Object.assign(state.filters, action.payload);
     },
+    filtersCleared: clearFilters,
   },
-  extraReducers: (builder) =>
-    builder.addCase(accountDeleted, (state) => {
-      state.filters = DEFAULT_JOB_FILTERS;
-    }),
+  extraReducers: (builder) => builder.addCase(accountDeleted, clearFilters),
 });
 
 export const jobsReducers = { jobFilters: jobFiltersSlice.reducer };
-export const { filtersChanged } = jobFiltersSlice.actions;
+export const { filtersChanged, filtersCleared } = jobFiltersSlice.actions;
 
 /** Returns the stored filters, without the position if its permission has been withdrawn. */
 async function readFilters(location: LocationService): Promise<JobFilters> {
   const filters = (await storedFilters.read().catch(() => null)) ?? DEFAULT_JOB_FILTERS;
-  const canUsePosition = filters.coordinates && (await location.getPermission()) === 'granted';
-  return canUsePosition ? filters : { ...filters, coordinates: null };
+  if (filters.coordinates === null) return filters;
+  const isPermitted = (await location.getPermission()) === 'granted';
+  return isPermitted ? filters : { ...filters, coordinates: null };
 }
 
 /** Filters are a convenience: unreadable ones are replaced, and a failed write is not reported. */
@@ -52,7 +70,8 @@ export function startJobsListeners(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: isAnyOf(filtersChanged, accountDeleted),
+    predicate: (_action, state, previousState) =>
+      state.jobFilters.filters !== previousState.jobFilters.filters,
     effect: (_action, { getState }) =>
       storedFilters.write(getState().jobFilters.filters).catch(() => undefined),
   });

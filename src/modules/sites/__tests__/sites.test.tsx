@@ -6,7 +6,7 @@ import * as timeAgo from '@/lib/time-ago';
 import { createFakePost } from '../../../../dev/fake-api/communityContent';
 import { FakeApiError } from '../../../../dev/fake-api/responses';
 import { createFakeSite } from '../../../../dev/fake-api/sites';
-import { pressButton, selectRadio } from '../../../../tests/support/community';
+import { pressButton, selectRadio } from '../../../../tests/support/interactions';
 import { renderApp } from '../../../../tests/support/renderApp';
 import * as reviewCountFormat from '../services/formatReviewCount';
 
@@ -130,6 +130,20 @@ describe('site page', () => {
       card.getByLabelText('5 stars: 5, 4 stars: 3, 3 stars: 1, 2 stars: 1, 1 star: 0'),
     ).toBeVisible();
     expect(card.getByText('Newest review: Jan 7, 2027')).toBeVisible();
+  });
+
+  test('rounds an average of 4.35 up', async () => {
+    await renderSitePage({ site: { averageRating: 4.35 } });
+
+    expect(within(screen.getByTestId('site-rating')).getByText('4.4')).toBeVisible();
+  });
+
+  test('a site whose posts are all gone leads to the search', async () => {
+    await renderApp({ route: ['SiteDetail', { siteId: 'removed-site' }] });
+
+    await pressButton('Find another site');
+
+    expect(await screen.findByText('Most reviewed sites')).toBeVisible();
   });
 
   test('shows each answer as a share of the members who gave it', async () => {

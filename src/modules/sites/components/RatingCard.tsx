@@ -9,6 +9,7 @@ import { formatInteger } from '@/lib/money';
 import { colors, spacing } from '@/theme';
 
 import { formatReviewCount } from '../services/formatReviewCount';
+import { roundRating } from '../services/roundRating';
 
 interface RatingCardProps {
   site: SiteDetail;
@@ -34,8 +35,8 @@ export function RatingCard({ site }: RatingCardProps): ReactNode {
         <>
           <View style={styles.figures}>
             <View style={styles.average}>
-              <AppText variant="display">{averageRating.toFixed(1)}</AppText>
-              <StarRating rating={averageRating} />
+              <AppText variant="display">{roundRating(averageRating).toFixed(1)}</AppText>
+              <StarRating rating={roundRating(averageRating)} />
               {reviewCountText}
             </View>
             <RatingDistribution site={site} />

@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { PagedList } from '@/components/PagedList';
 import { QueryFallback } from '@/components/QueryView';
@@ -20,11 +20,7 @@ const renderPost = ({ item }: { item: PostSummary }): ReactElement => (
 );
 
 /** The sites that match `keyword`, then the posts. */
-export const SearchResults = memo(function SearchResults({
-  keyword,
-}: {
-  keyword: string;
-}): ReactNode {
+export function SearchResults({ keyword }: { keyword: string }): ReactNode {
   const { t } = useTranslation();
   const openComposer = useOpenComposer();
   const filter = { q: keyword };
@@ -72,4 +68,4 @@ export const SearchResults = memo(function SearchResults({
       empty={empty}
     />
   );
-});
+}

@@ -10,6 +10,7 @@ import { useTranslation } from '@/lib/i18n';
 import { colors, iconSizes, spacing } from '@/theme';
 
 import { formatReviewCount } from '../services/formatReviewCount';
+import { roundRating } from '../services/roundRating';
 
 interface SiteCardProps {
   site: Site;
@@ -28,7 +29,9 @@ export const SiteCard = memo(function SiteCard({ site, onSelect }: SiteCardProps
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{site.name}</AppText>
         <View style={styles.rating}>
-          {site.averageRating !== null && <StarRating rating={site.averageRating} showValue />}
+          {site.averageRating !== null && (
+            <StarRating rating={roundRating(site.averageRating)} showValue />
+          )}
           <AppText variant="bodySmall" color="textSecondary">
             {formatReviewCount(site.reviewCount, t)}
           </AppText>

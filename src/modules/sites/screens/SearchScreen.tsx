@@ -1,26 +1,26 @@
 import Search from 'lucide-react-native/icons/search';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { DetailScreen, EmptyState, SearchField } from '@/components/ui';
+import { KeywordField } from '@/components/KeywordField';
+import { DetailScreen, EmptyState } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 
 import { SearchResults } from '../components/SearchResults';
 import { SiteList } from '../components/SiteList';
-import { useKeywordInput } from '../hooks/useKeywordInput';
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
-  const { keyword, fieldProps } = useKeywordInput();
+  const [keyword, setKeyword] = useState('');
 
   return (
     <DetailScreen
       title={t('sites.search.title')}
       toolbar={
-        <SearchField
+        <KeywordField
           autoFocus
           placeholder={t('sites.search.placeholder')}
           testID="search-input"
-          {...fieldProps}
+          onChangeKeyword={setKeyword}
         />
       }
     >
