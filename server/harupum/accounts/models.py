@@ -24,6 +24,7 @@ class User(Base):
     """An account. Deletion keeps the row for foreign keys and clears every nullable column."""
 
     __tablename__ = "users"
+    __table_args__ = (Index(None, "status", "suspended_until"),)
 
     id: Mapped[UuidPrimaryKey]
     nickname: Mapped[str | None]

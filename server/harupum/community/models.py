@@ -49,6 +49,7 @@ class Post(Base):
     __table_args__ = (
         Index(None, "created_at", "id", postgresql_where=_VISIBLE),
         Index(None, "board", "created_at", "id", postgresql_where=_VISIBLE),
+        Index(None, "site_id", "created_at", "id", postgresql_where=_VISIBLE_WITH_SITE),
         Index(None, "site_id", "board", "created_at", "id", postgresql_where=_VISIBLE_WITH_SITE),
         Index(
             None,

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from harupum.community.models import TargetType
@@ -32,7 +32,10 @@ class Report(Base):
     """A report. A resolved row remains, so that its reporter cannot report the target again."""
 
     __tablename__ = "reports"
-    __table_args__ = (UniqueConstraint("target_id", "reporter_id"),)
+    __table_args__ = (
+        UniqueConstraint("target_id", "reporter_id"),
+        Index("ix_reports_unresolved", "target_id", postgresql_where=text("NOT resolved")),
+    )
 
     id: Mapped[UuidPrimaryKey]
     target_type: Mapped[TargetType]

@@ -2,7 +2,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import Row, any_, func, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 
 from harupum.accounts import service as accounts
@@ -71,9 +71,14 @@ def lift_suspension(moderator: User, suspension_id: UUID) -> None:
 
 
 def list_current_suspensions(cursor: str | None, limit: int) -> Page[Any]:
+    suspended_ids = select(User.id).where(User.status == UserStatus.SUSPENDED).correlate(None)
+    member_ids = union_all(
+        suspended_ids.where(User.suspended_until.is_(None)),
+        suspended_ids.where(User.suspended_until > get_utc_now()),
+    )
+    # With a join in place of the array, the planner reads every lapsed suspension in order.
     statement = _SELECT_SUSPENSIONS.where(
-        User.status == UserStatus.SUSPENDED,
-        User.suspended_until.is_(None) | (User.suspended_until > get_utc_now()),
+        Suspension.member_id == any_(func.array(member_ids.scalar_subquery()))
     )
     return fetch_page(statement, [Suspension.suspended_at, Suspension.id], cursor, limit)
 

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Text
+from sqlalchemy import ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -47,7 +47,16 @@ class NotificationRecipient(Base):
     """One row of a member's inbox."""
 
     __tablename__ = "notification_recipients"
-    __table_args__ = (Index("ix_notification_inbox", "user_id", "created_at", "notification_id"),)
+    __table_args__ = (
+        Index("ix_notification_inbox", "user_id", "created_at", "notification_id"),
+        Index(
+            "ix_notification_pending",
+            "user_id",
+            "created_at",
+            "notification_id",
+            postgresql_where=text("NOT is_read AND NOT is_delivered"),
+        ),
+    )
 
     notification_id: Mapped[UUID] = mapped_column(
         ForeignKey("notifications.id", ondelete="CASCADE"), primary_key=True
