@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, exists
+from sqlalchemy import ColumnElement, SQLColumnExpression, false, func, select, true
 
 from harupum.accounts.models import Block
 
@@ -15,4 +15,7 @@ def is_not_blocked(
 
     Either may be a value, a column or a bind parameter. A null `viewer_id` blocks no one.
     """
-    return ~exists().where(Block.user_id == viewer_id, Block.blocked_id == author_id)
+    block = select(false()).where(Block.user_id == viewer_id, Block.blocked_id == author_id)
+    # One index probe per row. NOT EXISTS compares each row with every block of the viewer, and
+    # with IS NULL the planner expects so few rows that it sorts them instead of using an index.
+    return func.coalesce(block.scalar_subquery(), true())

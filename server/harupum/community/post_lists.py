@@ -17,6 +17,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Text,
     Uuid,
+    any_,
     bindparam,
     func,
     literal_column,
@@ -24,6 +25,7 @@ from sqlalchemy import (
     true,
     tuple_,
 )
+from sqlalchemy.dialects.postgresql import array
 
 from harupum.accounts.blocks import is_not_blocked
 from harupum.accounts.models import User
@@ -76,7 +78,10 @@ _ITEM_COLUMNS: Mapping[str, SQLColumnExpression[Any]] = {
 _CANONICAL_SITE_ID = select(Site.canonical_id).where(Site.id == bindparam("site_id"))
 # A filter applies when the bind parameter of its name has a value.
 _FILTERS: Mapping[str, ColumnElement[bool]] = {
-    "board": Post.board == bindparam("board"),
+    # ANY keeps the board in the sort key, which only the board's index can serve. Given an
+    # equality, the planner filters the index of all boards, however rare the board is.
+    "board": Post.board == any_(array([bindparam("board", type_=Post.board.type)])),
+    "site_board": Post.board == bindparam("site_board"),
     "site_id": Post.site_id == _CANONICAL_SITE_ID.scalar_subquery(),
     "cursor_id": tuple_(Post.created_at, Post.id)
     < tuple_(bindparam("cursor_created_at"), bindparam("cursor_id")),
@@ -95,7 +100,8 @@ def render_posts(
     limit: int,
 ) -> str:
     """Return a JSON page of the visible posts whose authors `viewer` has not blocked."""
-    parameters = _build_parameters(viewer, cursor) | {"board": board, "site_id": site_id}
+    parameters = _build_parameters(viewer, cursor)
+    parameters |= {"site_id": site_id, "site_board": board} if site_id else {"board": board}
     filter_names = _get_filter_names(parameters)
     if not keyword:
         return _render_page(_build_list(_PUBLIC_POSTS, filter_names, limit), parameters, limit)
@@ -135,10 +141,11 @@ def _build_list(scope: ColumnElement[bool], filter_names: tuple[str, ...], limit
 def _select_items(
     scope: ColumnElement[bool], filter_names: tuple[str, ...], limit: int
 ) -> Statement:
+    board_order = [Post.board.desc()] if "board" in filter_names else []
     return (
         select(*(column.label(name) for name, column in _ITEM_COLUMNS.items()))
         .where(scope, *(_FILTERS[name] for name in filter_names))
-        .order_by(Post.created_at.desc(), Post.id.desc())
+        .order_by(*board_order, Post.created_at.desc(), Post.id.desc())
         # With a parameter as LIMIT, PostgreSQL would plan the prepared statement on every call.
         .limit(literal_column(f"{limit + 1:d}"))
     )
