@@ -15,6 +15,7 @@ import {
 import { getRefusedFields } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import type { ScreenProps } from '@/lib/navigation';
+import { useSingleFlight } from '@/lib/useSingleFlight';
 
 import { getCategoryOptions } from '../categories';
 import { ImageField } from '../components/ImageField';
@@ -41,18 +42,20 @@ export function EssentialFormScreen({
   const allowLeave = useDiscardGuard(formState.isDirty);
   const errorMessage = formState.errors.root?.message;
 
-  const submitItem = handleSubmit(async (values) => {
-    try {
-      await saveItem(values);
-    } catch (error) {
-      const [fieldName] = getRefusedFields(error, ['name', 'affiliateUrl']);
-      setError(fieldName ?? 'root', { message: describeError(error) });
-      return;
-    }
-    allowLeave();
-    if (navigation.isFocused()) navigation.goBack();
-    showToast({ message: t('essentials.form.saved') });
-  });
+  const submitItem = useSingleFlight(
+    handleSubmit(async (values) => {
+      try {
+        await saveItem(values);
+      } catch (error) {
+        const [fieldName] = getRefusedFields(error, ['name', 'affiliateUrl']);
+        setError(fieldName ?? 'root', { message: describeError(error) });
+        return;
+      }
+      allowLeave();
+      if (navigation.isFocused()) navigation.goBack();
+      showToast({ message: t('essentials.form.saved') });
+    }),
+  );
 
   return (
     <DetailScreen

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { FakeApiError } from '../../../../dev/fake-api/responses';
@@ -44,6 +44,21 @@ describe('reporting', () => {
     expect(await screen.findByText('Report sent. The operator will review it.')).toBeOnTheScreen();
     expect(app.fakeApi.data.moderation.reports).toEqual([{ ...POST, reason: 'personalInfo' }]);
     expect(screen.queryByTestId('content-actions-sheet')).toBeNull();
+  });
+
+  test('a double tap sends one report', async () => {
+    const app = await renderSheet();
+    await pressTestId('content-actions-report');
+    await selectRadio('Other');
+    const button = screen.getByTestId('report-submit');
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    await screen.findByText('Report sent. The operator will review it.');
+    expect(getRequestBodies(app, 'POST /reports')).toHaveLength(1);
   });
 
   test('requires a reason', async () => {

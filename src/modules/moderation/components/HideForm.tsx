@@ -7,6 +7,7 @@ import { Button, FormTextField, Notice } from '@/components/ui';
 import { useHideContentMutation } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { countCodePoints } from '@/lib/text';
+import { useSingleFlight } from '@/lib/useSingleFlight';
 
 import type { ActionFormProps } from '../types';
 import { FormRadioList } from './FormRadioList';
@@ -43,10 +44,12 @@ export function HideForm({
 
   useEffect(() => onUnsavedNoteChange(hasNote), [hasNote, onUnsavedNoteChange]);
 
-  const submitHide = handleSubmit(async (values) => {
-    const result = await hideContent({ hideInput: { targetType, targetId, ...values } });
-    if (!result.error) onComplete(t('moderation.hide.done'));
-  });
+  const submitHide = useSingleFlight(
+    handleSubmit(async (values) => {
+      const result = await hideContent({ hideInput: { targetType, targetId, ...values } });
+      if (!result.error) onComplete(t('moderation.hide.done'));
+    }),
+  );
 
   return (
     <>

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { Button, Notice } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { useAppDispatch } from '@/lib/redux';
+import { useSingleFlight } from '@/lib/useSingleFlight';
 import { submitWrite } from '@/lib/write-queue';
 
 import type { ActionFormProps } from '../types';
@@ -23,12 +24,14 @@ export function ReportForm({
   const { control, handleSubmit, setError, formState } = useForm({ resolver: zodResolver(schema) });
   const errorMessage = formState.errors.root?.message;
 
-  const submitReport = handleSubmit(async ({ reason }) => {
-    const report = { targetType, targetId, reason };
-    const result = await dispatch(submitWrite({ kind: 'createReport', report }));
-    if (result.status === 'refused') setError('root', { message: describeError(result.error) });
-    else onComplete(t(`moderation.report.${result.status}`));
-  });
+  const submitReport = useSingleFlight(
+    handleSubmit(async ({ reason }) => {
+      const report = { targetType, targetId, reason };
+      const result = await dispatch(submitWrite({ kind: 'createReport', report }));
+      if (result.status === 'refused') setError('root', { message: describeError(result.error) });
+      else onComplete(t(`moderation.report.${result.status}`));
+    }),
+  );
 
   return (
     <>

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { AppText, Button, Notice } from '@/components/ui';
 import { useCreateSuspensionMutation } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
+import { useSingleFlight } from '@/lib/useSingleFlight';
 
 import type { ActionFormProps } from '../types';
 import { FormRadioList } from './FormRadioList';
@@ -24,10 +25,14 @@ export function SuspendForm({
   const { control, handleSubmit } = useForm({ resolver: zodResolver(schema) });
   const nickname = authorNickname ?? t('community.deletedUser');
 
-  const submitSuspension = handleSubmit(async ({ duration }) => {
-    const result = await createSuspension({ suspensionInput: { targetType, targetId, duration } });
-    if (!result.error) onComplete(t('moderation.suspend.done', { nickname }));
-  });
+  const submitSuspension = useSingleFlight(
+    handleSubmit(async ({ duration }) => {
+      const result = await createSuspension({
+        suspensionInput: { targetType, targetId, duration },
+      });
+      if (!result.error) onComplete(t('moderation.suspend.done', { nickname }));
+    }),
+  );
 
   return (
     <>

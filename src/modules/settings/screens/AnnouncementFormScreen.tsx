@@ -14,6 +14,7 @@ import { getRefusedFields, usePublishAnnouncementMutation } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import type { ScreenProps } from '@/lib/navigation';
 import { useIdempotencyKey } from '@/lib/useIdempotencyKey';
+import { useSingleFlight } from '@/lib/useSingleFlight';
 
 import { createAnnouncementSchema } from '../services/announcementSchema';
 
@@ -29,20 +30,22 @@ export function AnnouncementFormScreen({ navigation }: ScreenProps<'Announcement
   const allowLeave = useDiscardGuard(formState.isDirty);
   const errorMessage = formState.errors.root?.message;
 
-  const submitAnnouncement = handleSubmit(async (announcementInput) => {
-    const { error } = await publishAnnouncement({
-      'Idempotency-Key': getIdempotencyKey(announcementInput),
-      announcementInput,
-    });
-    if (error) {
-      const [fieldName] = getRefusedFields(error, ['title', 'body']);
-      setError(fieldName ?? 'root', { message: describeError(error) });
-      return;
-    }
-    allowLeave();
-    if (navigation.isFocused()) navigation.goBack();
-    showToast({ message: t('settings.announcementForm.published') });
-  });
+  const submitAnnouncement = useSingleFlight(
+    handleSubmit(async (announcementInput) => {
+      const { error } = await publishAnnouncement({
+        'Idempotency-Key': getIdempotencyKey(announcementInput),
+        announcementInput,
+      });
+      if (error) {
+        const [fieldName] = getRefusedFields(error, ['title', 'body']);
+        setError(fieldName ?? 'root', { message: describeError(error) });
+        return;
+      }
+      allowLeave();
+      if (navigation.isFocused()) navigation.goBack();
+      showToast({ message: t('settings.announcementForm.published') });
+    }),
+  );
 
   return (
     <DetailScreen
