@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { deleteAccount } from '@/modules/settings/__tests__/deletionSteps';
+import { deleteAccount, submitDeletion } from '@/modules/settings/__tests__/deletionSteps';
 
+import { createNetworkError } from '../support/createTestDevice';
 import { submitNickname } from '../support/onboarding';
 import { renderApp } from '../support/renderApp';
 import { createNickname } from '../support/serverClient';
@@ -77,6 +78,20 @@ describe('account deletion', () => {
     await screen.unmountAsync();
     await expect(member.http.get('/me')).rejects.toMatchObject({ status: 401 });
     expect(await getLoginStatus(member.user.nickname, member.recoveryCode)).toBe(401);
+  });
+
+  test('a retry after a lost response completes it', async () => {
+    const app = await openFromMore(await server.registerMember(), 'more-delete-account');
+    app.intercept = async ({ route }, send) => {
+      if (route === 'DELETE /me') await send();
+      throw createNetworkError();
+    };
+    await submitDeletion();
+    await screen.findByText(/Can't connect/);
+
+    await deleteAccount();
+
+    expect(await screen.findByTestId('more-sign-in')).toBeOnTheScreen();
   });
 
   test('shows remaining posts as "(deleted user)"', async () => {

@@ -8,7 +8,7 @@ from flask import Response
 from flask_jwt_extended import get_current_user, verify_jwt_in_request
 
 from harupum.accounts.models import User
-from harupum.accounts.sessions import find_session_member, is_session_revoked
+from harupum.accounts.sessions import find_session_member, get_refusal_code
 from harupum.core.api import View, document_view
 from harupum.core.errors import ApiError, ForbiddenError
 from harupum.core.extensions import jwt
@@ -90,8 +90,7 @@ def _load_member(_header: dict[str, Any], claims: dict[str, Any]) -> User | None
 
 @jwt.user_lookup_error_loader
 def _handle_unknown_session(_header: dict[str, Any], claims: dict[str, Any]) -> Response:
-    code = "session_revoked" if is_session_revoked(claims) else "unauthorized"
-    return UnauthorizedError(code).to_response()
+    return UnauthorizedError(get_refusal_code(claims)).to_response()
 
 
 @jwt.unauthorized_loader

@@ -6,7 +6,7 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token
 from sqlalchemy import bindparam, select
 
-from harupum.accounts.models import User
+from harupum.accounts.models import User, UserStatus
 from harupum.core.extensions import db, socketio
 from harupum.core.transactions import run_after_commit
 
@@ -28,10 +28,16 @@ def find_session_member(claims: dict[str, Any]) -> User | None:
     return user if user is not None and user.session_version == claims["version"] else None
 
 
-def is_session_revoked(claims: dict[str, Any]) -> bool:
-    """Whether the token was superseded, as opposed to unknown, as after a database restore."""
+def get_refusal_code(claims: dict[str, Any]) -> str:
+    """Return why a token has no session. It is merely unknown after a database restore."""
     user = _find_subject(claims)
-    return user is not None and user.session_version > claims["version"]
+    if user is None or user.session_version <= claims["version"]:
+        return "unauthorized"
+    # The app erases device data on `account_deleted`, so a phone that had lost its session earlier
+    # must not receive that code.
+    is_last_session = user.session_version == claims["version"] + 1
+    is_deleted = user.status is UserStatus.DELETED
+    return "account_deleted" if is_deleted and is_last_session else "session_revoked"
 
 
 def get_member_room(member_id: UUID) -> str:

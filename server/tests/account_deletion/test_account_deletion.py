@@ -33,7 +33,19 @@ def client(app, credentials):
 
 def test_old_token_is_refused(client):
     assert client.delete("/me").status_code == 204
-    assert client.get("/me").status_code == 401
+
+    response = client.get("/me")
+
+    assert (response.status_code, response.json["code"]) == (401, "account_deleted")
+
+
+def test_superseded_token_is_not_told_of_deletion(client, credentials, visitor_client):
+    login = {"nickname": "떠나는사람", "recoveryCode": credentials["recoveryCode"]}
+    token = visitor_client.post("/auth/login", json=login).json["accessToken"]
+
+    response = visitor_client.delete("/me", headers={"Authorization": f"Bearer {token}"})
+
+    assert (response.status_code, client.get("/me").json["code"]) == (204, "session_revoked")
 
 
 def test_old_recovery_code_is_refused(client, credentials, visitor_client):
@@ -92,6 +104,7 @@ def test_query_count_does_not_grow_with_content(create_client, other_member_clie
         client = create_client(UserFactory())
         for _ in range(content_count):
             create_comment(client, create_post(other_member_client))
+            create_comment(other_member_client, create_post(client))
         with record_queries() as statements:
             client.delete("/me?deletePosts=true")
         return len(statements)

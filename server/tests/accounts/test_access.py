@@ -36,7 +36,7 @@ def test_member_cannot_set_their_own_role(member_client):
 def test_erasing_an_account_revokes_its_session(member, member_client):
     erase_account(member)
 
-    assert member_client.get("/me").json["code"] == "session_revoked"
+    assert member_client.get("/me").json["code"] == "account_deleted"
 
 
 def test_block_applies_to_the_blocker_only(member, other_member):

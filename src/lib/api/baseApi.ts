@@ -1,6 +1,7 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 
 import {
+  accountDeleted,
   accountSuspended,
   selectAccessToken,
   sessionRefused,
@@ -51,6 +52,7 @@ const sendRequest: ApiBaseQuery = async (
     const error = toApiError(cause);
     if (accessToken !== null && accessToken === getAccessToken()) {
       if (error.code === 'session_revoked') dispatch(sessionRevoked());
+      else if (error.code === 'account_deleted') dispatch(accountDeleted());
       else if (error.code === 'account_suspended') dispatch(accountSuspended());
       else if (error.status === 401) dispatch(sessionRefused());
     }

@@ -102,19 +102,34 @@ test('a failed request shows its cause and erases nothing', async () => {
   expect([await countWorkEntries(), await hasFortuneProfile()]).toEqual([1, true]);
 });
 
-test('a refused retry after a lost response explains what remains on the phone', async () => {
-  const app = await openDeletion();
-  app.intercept = () => Promise.reject(createNetworkError());
-  await submitDeletion();
-  await screen.findByText(/Can't connect/);
-  app.intercept = (_request, send) => send();
-  app.fakeApi.routes['DELETE /me'] = () => {
-    throw new FakeApiError(401, 'session_revoked');
-  };
+describe('after a lost response', () => {
+  async function loseResponse(errorCode) {
+    const app = await openDeletion();
+    await userEvent.press(screen.getByRole('radio', { name: 'Erase it' }));
+    app.intercept = () => Promise.reject(createNetworkError());
+    await submitDeletion();
+    await screen.findByText(/Can't connect/);
+    app.intercept = (_request, send) => send();
+    app.fakeApi.routes['DELETE /me'] = () => {
+      throw new FakeApiError(401, errorCode);
+    };
+  }
 
-  await submitDeletion();
+  test('a retry completes the deletion on the phone', async () => {
+    await loseResponse('account_deleted');
 
-  expect(await screen.findByText(/most likely deleted/)).toBeOnTheScreen();
+    await deleteAccount();
+
+    expect([await countWorkEntries(), await hasFortuneProfile()]).toEqual([0, false]);
+  });
+
+  test('a sign-out explains what remains on the phone', async () => {
+    await loseResponse('session_revoked');
+
+    await submitDeletion();
+
+    expect(await screen.findByText(/most likely deleted/)).toBeOnTheScreen();
+  });
 });
 
 test('deletion is disabled offline', async () => {

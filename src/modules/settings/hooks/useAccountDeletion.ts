@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { addListener, removeListener } from '@reduxjs/toolkit';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { z } from 'zod';
@@ -45,16 +46,29 @@ export function useAccountDeletion(): AccountDeletion {
     });
   }
 
+  /** Resolves to true once `accountDeleted` has been dispatched. */
+  async function requestDeletion(deletePosts: boolean): Promise<boolean> {
+    // After a lost response the base query dispatches the action, which aborts this mutation.
+    let isDeleted = false;
+    const listener = {
+      actionCreator: accountDeleted,
+      effect(): void {
+        isDeleted = true;
+      },
+    };
+    dispatch(addListener(listener));
+    const result = await deleteMe({ deletePosts });
+    if (!result.error) dispatch(accountDeleted());
+    else if (isServerUnavailable(toApiError(result.error))) setHasUnansweredRequest(true);
+    dispatch(removeListener(listener));
+    return isDeleted;
+  }
+
   async function deleteAccount(choices: DeletionChoices): Promise<void> {
     if (!(await confirmDeletion(choices))) return;
-    const result = await deleteMe({ deletePosts: choices.posts === 'delete' });
-    if (result.error) {
-      if (isServerUnavailable(toApiError(result.error))) setHasUnansweredRequest(true);
-      return;
-    }
+    if (!(await requestDeletion(choices.posts === 'delete'))) return;
 
     if (navigation.isFocused()) navigation.goBack();
-    dispatch(accountDeleted());
     void Image.clearDiskCache();
     try {
       if (choices.workLog === 'delete') await dispatch(eraseWorkLog());

@@ -76,7 +76,7 @@ export const settings = {
       account:
         'Nickname, birth year and a hash of the recovery code, until you delete your account',
       content:
-        'Posts, comments, photos and likes, until you delete them. Reported text stays until the operator has reviewed it',
+        'Posts, comments, photos and likes, until you delete them (reported text, until it is reviewed)',
       moderation: 'Blocks and reports, never shown to other members',
       tickets: 'Tickets, check-in dates and prizes, until you delete your account',
       notifications: 'Alert settings, a random installation id and 30 days of notifications',
@@ -119,6 +119,7 @@ export const settings = {
     done: 'Your account was deleted.',
     workLogNotErased: "Your account was deleted, but the work log couldn't be erased.",
     unconfirmed:
-      "The server's reply didn't arrive and you are now signed out, so your account was most likely deleted. Your work log and birth data are still on this phone.",
+      "The server's reply didn't arrive and you are now signed out, so your account was most likely deleted. Your work log is still on this phone.",
   },
+  apiErrors: { account_deleted: 'This account has been deleted.' },
 };

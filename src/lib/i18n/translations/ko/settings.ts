@@ -111,6 +111,7 @@ export const settings: typeof english = {
     done: '탈퇴했어요. 그동안 고마웠어요.',
     workLogNotErased: '탈퇴는 됐지만 근무 기록을 지우지 못했어요.',
     unconfirmed:
-      '서버의 답을 받지 못한 채 로그아웃됐어요. 탈퇴는 처리된 것으로 보여요. 근무 기록과 출생 정보는 이 휴대폰에 남아 있어요.',
+      '서버의 답을 받지 못한 채 로그아웃됐어요. 탈퇴는 처리된 것으로 보여요. 근무 기록은 이 휴대폰에 남아 있어요.',
   },
+  apiErrors: { account_deleted: '탈퇴한 계정이에요.' },
 };
