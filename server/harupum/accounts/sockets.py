@@ -2,7 +2,6 @@ from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_socketio import join_room
 from jwt import PyJWTError
-from sqlalchemy.exc import SQLAlchemyError
 
 from harupum.accounts.models import User
 from harupum.accounts.sessions import find_session_member, get_member_room
@@ -23,8 +22,4 @@ def _find_token_member(token: str) -> User | None:
         claims = decode_token(token)
     except (PyJWTError, JWTExtendedException, UnicodeError):
         return None
-    try:
-        return find_session_member(claims)
-    except SQLAlchemyError:
-        # An unhandled exception sends no reply, and the client would wait without reconnecting.
-        raise ConnectionRefusedError from None
+    return find_session_member(claims)

@@ -3,7 +3,6 @@ import { io } from 'socket.io-client';
 import type { RealtimeClient } from '@/platform';
 
 const MAX_RECONNECTION_DELAY_MS = 30_000;
-const REFUSAL_RETRY_DELAY_MS = 10_000;
 
 export function createRealtimeClient(apiUrl: string): RealtimeClient {
   const socket = io(apiUrl, {
@@ -14,29 +13,19 @@ export function createRealtimeClient(apiUrl: string): RealtimeClient {
   });
   // One element per joinPost call, because a post can be on the navigation stack twice.
   const joinedPostIds: string[] = [];
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   socket.on('connect', () => {
     new Set(joinedPostIds).forEach((postId) => socket.emit('post:join', { postId }));
   });
 
-  // Socket.IO retries a failed transport, but not a refusal, which a database outage causes.
-  socket.on('connect_error', () => {
-    if (!socket.active) retryTimer = setTimeout(() => socket.connect(), REFUSAL_RETRY_DELAY_MS);
-  });
-
-  function disconnect(): void {
-    clearTimeout(retryTimer);
-    socket.disconnect();
-  }
-
   return {
     connect(accessToken) {
-      disconnect();
       socket.auth = accessToken ? { token: accessToken } : {};
-      socket.connect();
+      socket.disconnect().connect();
     },
-    disconnect,
+    disconnect() {
+      socket.disconnect();
+    },
     subscribe(eventName, listener) {
       socket.on<string>(eventName, listener);
       return () => socket.off<string>(eventName, listener);
