@@ -9,6 +9,8 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 const MIN_TITLE_WIDTH = 88;
+/** Above this font scale, the decorative icon is omitted so that long words fit on a line. */
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 interface RowContentProps {
   title: string;
@@ -126,7 +128,9 @@ function RowContent({
 
   return (
     <>
-      {Icon && <Icon size={iconSizes.lg} color={destructive ? colors.error : colors.primary} />}
+      {Icon && fontScale <= MAX_FONT_SCALE_WITH_ICON && (
+        <Icon size={iconSizes.lg} color={destructive ? colors.error : colors.primary} />
+      )}
       <View style={styles.content}>
         <View style={[styles.texts, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <AppText variant="bodyStrong" color={destructive ? 'error' : 'text'}>

@@ -97,8 +97,8 @@ function DialogPickerField<Value extends string>({
   return (
     <Field label={label} hint={hint} error={error}>
       <View>
+        {/* Stays accessible: the native control's label replaces its value in TalkBack. */}
         <View
-          aria-hidden
           style={[
             fieldBoxStyles.box,
             Boolean(error) && fieldBoxStyles.invalid,

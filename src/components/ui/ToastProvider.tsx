@@ -6,6 +6,7 @@ import { colors, radii, shadows, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
+import { PinnedBar } from './PinnedBar';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -39,7 +40,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ToastContext value={setToast}>
       <SetAnchorContext value={setAnchorY}>{children}</SetAnchorContext>
       {toast && (
-        <View style={[styles.overlay, { height: anchorY ?? '100%' }]}>
+        <View style={[styles.overlay, { height: anchorY ?? '100%' }]} testID="toast-overlay">
           <Toast {...toast} onDismiss={() => setToast(null)} />
         </View>
       )}
@@ -79,7 +80,11 @@ function Toast({
   useAnnouncement(message);
 
   return (
-    <View role="status" style={[styles.toast, !action && styles.nonInteractive]} testID="toast">
+    <PinnedBar
+      role="status"
+      style={[styles.toast, !action && styles.nonInteractive]}
+      testID="toast"
+    >
       <AppText variant="label" color="onInverse" style={styles.message}>
         {message}
       </AppText>
@@ -96,7 +101,7 @@ function Toast({
           </AppText>
         </Touchable>
       )}
-    </View>
+    </PinnedBar>
   );
 }
 

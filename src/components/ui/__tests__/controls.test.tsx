@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Dimensions, Platform, ScrollView } from 'react-native';
 
 import {
   Button,
   ChipGroup,
+  Notice,
   PickerField,
   SearchField,
   StarRating,
@@ -62,6 +63,26 @@ test('a ChipGroup checks its value and reports the pressed one', () => {
   fireEvent.press(screen.getByRole('radio', { checked: false }));
 
   expect(onChange).toHaveBeenCalledWith('night');
+});
+
+test('a scrollable ChipGroup centers its selected chip', () => {
+  renderInProviders(<ChipGroup scrollable options={options} value="night" />);
+  const scrollView = screen.UNSAFE_getByType(ScrollView).instance;
+  scrollView.scrollTo = jest.fn();
+
+  fireEvent(screen.getByText('Night'), 'layout', {
+    nativeEvent: { layout: { x: 950, width: 100 } },
+  });
+
+  expect(scrollView.scrollTo).toHaveBeenCalledWith({
+    x: 1000 - Dimensions.get('window').width / 2,
+  });
+});
+
+test('an error Notice is announced', () => {
+  renderInProviders(<Notice tone="error" message="Not saved" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Not saved');
 });
 
 test('a StarRating is labeled with its rounded value', () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Animated } from 'react-native';
 
 import { AppText, Button, Sheet, useConfirm, useToast } from '@/components/ui';
 
@@ -43,6 +44,16 @@ describe('Sheet', () => {
 
     screen.rerender(createSheet({ visible: false }));
     expect(screen.queryByText('Content')).toBeNull();
+  });
+
+  test('does not slide when motion is reduced', async () => {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
+    renderInProviders(createSheet());
+    const timing = jest.spyOn(Animated, 'timing');
+
+    await act(async () => fireEvent(screen.getByText('Title'), 'layout'));
+
+    expect(timing.mock.lastCall[1]).toMatchObject({ toValue: 0, duration: 0 });
   });
 
   test('reports Android back without closing itself', () => {
