@@ -6,8 +6,8 @@ import { promisify } from 'node:util';
 import { findFreePort } from './findFreePort';
 import { createServerClient, createTestDatabaseUrl } from './serverClient';
 
-const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
-const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+export const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 
 function waitUntilReady(serverProcess) {
   let output = '';
