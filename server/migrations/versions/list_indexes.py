@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "list_indexes"
-down_revision = "moderation_snapshots"
+down_revision = "search_gram_cost"
 
 
 def upgrade() -> None:
