@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText, Button, DetailScreen, ErrorState, LoadingState, useToast } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
@@ -86,7 +86,7 @@ export function FortuneScreen(): ReactNode {
   }
   return (
     <ChartView profile={state.profile} today={today} initialTab={initialTab} onEdit={startEditing}>
-      <View style={styles.eraseButtons}>
+      <View>
         <EraseButton action="delete" onConfirm={() => deleteProfile().catch(showWriteError)} />
         {withdrawButton}
       </View>
@@ -98,7 +98,3 @@ export function FortuneScreen(): ReactNode {
     </ChartView>
   );
 }
-
-const styles = StyleSheet.create({
-  eraseButtons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-});

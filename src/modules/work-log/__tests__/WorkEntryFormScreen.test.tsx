@@ -138,6 +138,16 @@ describe('adding an entry', () => {
     expect(screen.getByLabelText(PAY_LABEL)).toHaveDisplayValue('150,000');
   });
 
+  it('multiplies the pay with the Korean ten-thousands key', async () => {
+    await openWorkLog({ language: 'ko' });
+    await pressLabel('근무 추가');
+
+    await fillFields({ '일당 (세전)': '15.5' });
+    await pressText('만 원');
+
+    expect(screen.getByLabelText('일당 (세전)')).toHaveDisplayValue('155,000');
+  });
+
   it("estimates take-home pay on the date's total at the site", async () => {
     const morning = buildEntry({
       date: '2027-01-31',

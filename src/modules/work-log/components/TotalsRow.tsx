@@ -28,10 +28,10 @@ export function TotalsRow({ title, totals, periodGrossWon = 0 }: TotalsRowProps)
           {formatWon(totals.grossWon, language)}
         </AppText>
       </SpreadRow>
-      {periodGrossWon > 0 && <ProgressBar fraction={totals.grossWon / periodGrossWon} />}
       <AppText variant="bodySmall" color="textSecondary">
         {describeTotalWork(totals, t)}
       </AppText>
+      {periodGrossWon > 0 && <ProgressBar fraction={totals.grossWon / periodGrossWon} />}
     </View>
   );
 }

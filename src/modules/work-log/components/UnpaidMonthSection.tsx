@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +12,7 @@ import { colors, iconSizes, sizes, spacing } from '@/theme';
 import { formatMonth, joinDetails } from '../services/formatting';
 import { computeTotals } from '../services/totals';
 import type { WorkEntry } from '../services/workEntry';
+import { SpreadRow } from './SpreadRow';
 
 interface UnpaidMonthSectionProps {
   month: string;
@@ -32,7 +33,7 @@ export function UnpaidMonthSection({
   const [isExpanded, setIsExpanded] = useState(false);
   const { dayCount, grossWon } = computeTotals(entries);
   const monthLabel = formatMonth(month, language);
-  const Chevron = isExpanded ? ChevronDown : ChevronRight;
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
   function renderPaidButton(period: string, periodEntries: readonly WorkEntry[]): ReactNode {
     return (
@@ -46,35 +47,40 @@ export function UnpaidMonthSection({
 
   return (
     <View style={styles.section}>
-      <View style={styles.row}>
+      <SpreadRow>
         <Touchable
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
-          style={[styles.row, styles.fill]}
+          style={styles.summary}
         >
-          <Chevron size={iconSizes.sm} color={colors.textSecondary} />
-          <View style={styles.fill}>
-            <AppText variant="label">{monthLabel}</AppText>
-            <AppText variant="bodySmall" color="textSecondary">
-              {joinDetails([
-                t('workLog.format.days', { count: dayCount }),
-                formatWon(grossWon, language),
-              ])}
+          <View style={styles.title}>
+            <AppText variant="label" style={styles.monthLabel}>
+              {monthLabel}
             </AppText>
+            <Chevron size={iconSizes.sm} color={colors.textSecondary} />
           </View>
+          <AppText variant="bodySmall" color="textSecondary">
+            {joinDetails([
+              t('workLog.format.days', { count: dayCount }),
+              formatWon(grossWon, language),
+            ])}
+          </AppText>
         </Touchable>
         {!isOnlyMonth && renderPaidButton(monthLabel, entries)}
-      </View>
+      </SpreadRow>
       {isExpanded &&
         entries.map((entry) => {
           const dateLabel = formatKoreaTime(entry.date, 'monthDayWeekday', language);
           return (
-            <View key={entry.id} style={[styles.row, styles.entryRow]}>
-              <AppText variant="bodySmall" style={styles.fill}>
-                {joinDetails([dateLabel, formatWon(entry.payWon, language)])}
-              </AppText>
+            <SpreadRow key={entry.id}>
+              <View accessible style={[styles.summary, styles.entrySummary]}>
+                <AppText variant="bodySmall" color="textSecondary">
+                  {dateLabel}
+                </AppText>
+                <AppText variant="bodySmall">{formatWon(entry.payWon, language)}</AppText>
+              </View>
               {renderPaidButton(dateLabel, [entry])}
-            </View>
+            </SpreadRow>
           );
         })}
     </View>
@@ -82,13 +88,15 @@ export function UnpaidMonthSection({
 }
 
 const styles = StyleSheet.create({
-  section: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.touchTarget,
+  section: {
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
   },
-  entryRow: { paddingLeft: iconSizes.sm + spacing.sm },
-  fill: { flex: 1 },
+  summary: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  entrySummary: { paddingLeft: spacing.lg },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  monthLabel: { flexShrink: 1 },
 });

@@ -21,7 +21,7 @@ export const workLog = {
     noWork: 'No work logged',
     addToDay: 'Add more work on this day',
     emptyTitle: 'No work logged this month',
-    emptyMessage: 'Tap a date, or + for today. Next time at the same site takes three taps.',
+    emptyMessage: 'Tap a date, or + for today, to log your work.',
     unreadableTitle: 'This month could not be read',
     unreadableMessage:
       'Its entries have not been changed. Try again or update the app. As a last resort, Backup lets you erase this month alone and restore it from a file.',
