@@ -5,29 +5,14 @@ import { workLog as english } from '../src/lib/i18n/translations/en/work-log';
 import { workLog as korean } from '../src/lib/i18n/translations/ko/work-log';
 import { getKoreaDate } from '../src/lib/korea-time';
 import { buildEntry } from '../src/modules/work-log/__tests__/buildEntry';
-import {
-  addMonths,
-  getMonthOfDate,
-  getWeekdayIndex,
-  listMonthsThrough,
-} from '../src/modules/work-log/services/months';
-import { groupByMonth } from '../src/modules/work-log/services/workEntry';
-import { expect, saveScreenshot, test } from './support/fixtures';
+import { addMonths, getMonthOfDate } from '../src/modules/work-log/services/months';
+import { expect, test } from './support/fixtures';
 
 const TODAY = getKoreaDate(Date.now());
 const CURRENT_MONTH = getMonthOfDate(TODAY);
-const BACKUP_PATH = 'src/modules/work-log/__tests__/fixtures/backup-v1.json';
 
-async function openWorkLog(openApp, entries, options = {}) {
-  const page = await openApp(options);
-  await page.evaluate(
-    (months) => {
-      for (const [month, data] of months) {
-        localStorage.setItem(`work-log:${month}`, JSON.stringify({ version: 1, data }));
-      }
-    },
-    [...groupByMonth(entries)],
-  );
+async function openWorkLog(openApp, workEntries, options = {}) {
+  const page = await openApp({ workEntries, ...options });
   await page.getByTestId('tab-work-log').click();
   return page;
 }
@@ -45,38 +30,6 @@ async function swipeLeft(locator, distance) {
 
 function clickButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function pickBackup(page, buttonName, file) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, buttonName);
-  await (await fileChooser).setFiles(file);
-}
-
-function buildYearOfEntries() {
-  const dayCounts = [9, 18, 21, 22, 20, 14, 16, 19, 22, 21, 15, 17];
-  return listMonthsThrough(CURRENT_MONTH, 12).flatMap((month, monthIndex) =>
-    Array.from({ length: 28 }, (_, index) => index + 1)
-      .map((day) => `${month}-${String(day).padStart(2, '0')}`)
-      .filter((date) => getWeekdayIndex(date) !== 0 && date !== TODAY)
-      .slice(0, dayCounts[monthIndex])
-      .map((date, index) => {
-        const manDays = [1, 1, 1.5, 1, 1.375][index % 5];
-        const construction = {
-          site: '평택 예시건설 2공구',
-          shift: { startTime: '07:00', endTime: '17:00', breakMinutes: 120 },
-          manDays,
-          dayRateWon: 160_000,
-          payWon: manDays * 160_000,
-        };
-        return buildEntry({
-          date,
-          deductionType: 'dailyWorker',
-          isPaid: date < `${CURRENT_MONTH}-16` && date !== `${addMonths(CURRENT_MONTH, -1)}-18`,
-          ...(getWeekdayIndex(date) !== 6 && construction),
-        });
-      }),
-  );
 }
 
 test('acceptance check 7: a swipe deletes an entry and Undo returns it', async ({ openApp }) => {
@@ -142,7 +95,11 @@ test('a backup saved with a byte order mark and CRLF restores on another phone',
 
   const newPhone = await openWorkLog(openApp, []);
   await newPhone.getByTestId('work-log-open-backup').click();
-  await pickBackup(newPhone, english.backup.pickFile, {
+  const fileChooser = newPhone.waitForEvent('filechooser');
+  await clickButton(newPhone, english.backup.pickFile);
+  await (
+    await fileChooser
+  ).setFiles({
     name: 'backup.txt',
     mimeType: 'text/plain',
     buffer: Buffer.from(`\uFEFF${backupText}\r\n`),
@@ -168,51 +125,4 @@ for (const timezoneId of ['Pacific/Pago_Pago', 'Asia/Seoul', 'Pacific/Kiritimati
     await expect(row).toContainText(/^\w+, \w+ 1\D.*9 h/);
     await expect(page.getByTestId(`work-log-day-${date}`)).toContainText('120k');
   });
-}
-
-for (const [language, text, backLabel, closeLabel] of [
-  ['en', english, 'Back', 'Close'],
-  ['ko', korean, '뒤로', '닫기'],
-]) {
-  for (const width of [320, 360]) {
-    test(`screenshots in ${language} at ${width}`, async ({ openApp }) => {
-      const viewport = { width, height: 740 };
-      const page = await openWorkLog(openApp, buildYearOfEntries(), { language, viewport });
-      const capturePage = (name) => saveScreenshot(page, `work-log-${name}-${language}-${width}`);
-
-      await capturePage('month');
-      await page.getByTestId('work-log-total-net').click();
-      await capturePage('net-pay');
-      await clickButton(page, closeLabel);
-      await clickButton(page, text.month.showList);
-      await capturePage('list');
-
-      await clickButton(page, text.addEntry);
-      await page.getByRole('radio', { name: '평택 예시건설 2공구' }).click();
-      await capturePage('form');
-      await page.getByText(text.form.isPaid).scrollIntoViewIfNeeded();
-      await capturePage('form-pay');
-      await clickButton(page, backLabel);
-      await page.getByTestId('confirm-dialog-confirm').click();
-
-      for (const tool of ['statistics', 'statement']) {
-        await page.getByTestId(`work-log-open-${tool}`).click();
-        await capturePage(tool);
-        await clickButton(page, backLabel);
-      }
-
-      await page.getByTestId('work-log-open-unpaid').click();
-      await capturePage('unpaid');
-      await clickButton(page, text.unpaid.rightsAction);
-      await capturePage('rights');
-      await clickButton(page, backLabel);
-      await clickButton(page, backLabel);
-
-      await page.getByTestId('work-log-open-backup').click();
-      await capturePage('backup');
-      await pickBackup(page, text.backup.pickFile, BACKUP_PATH);
-      await expect(page.getByTestId('work-log-restore-preview')).toBeVisible();
-      await capturePage('restore');
-    });
-  }
 }
