@@ -1,11 +1,9 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
-import { normalizeText } from '@/lib/text';
+import { MAX_KEYWORD_LENGTH, normalizeText } from '@/lib/text';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { SearchField } from './ui';
-
-const MAX_KEYWORD_LENGTH = 50;
 
 interface KeywordFieldProps {
   placeholder: string;

@@ -13,7 +13,7 @@ describe('job detail', () => {
   test('shows the stated fields and the disclaimer', async () => {
     await renderJob('job-1');
 
-    expect(await screen.findByText('일급 130000원')).toBeVisible();
+    expect(await screen.findByText('130,000 won/day')).toBeVisible();
     expect(screen.getByText('주5일근무')).toBeVisible();
     expect(screen.getByText('When filled')).toBeVisible();
     expect(screen.getByText(/Responsibility for hiring matters/)).toBeVisible();

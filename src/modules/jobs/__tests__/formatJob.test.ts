@@ -1,7 +1,7 @@
 import { createTranslator } from '@/lib/i18n';
 
 import { createFakeJob, FAKE_REGIONS } from '../../../../dev/fake-api/jobs';
-import { formatJobLocation, formatJobPay } from '../services/formatJob';
+import { formatJobLocation, formatJobPay, getQualifiedPayText } from '../services/formatJob';
 
 const formatInBothLanguages = (format, overrides) =>
   ['ko', 'en'].map((language) =>
@@ -31,4 +31,12 @@ test.each([
   ['a distance', { distanceKm: 0.2 }, ['경기 수원시 · 약 1km', 'Suwon-si, Gyeonggi · about 1 km']],
 ])('formats a location with %s', (_name, overrides, expectedTexts) => {
   expect(formatInBothLanguages(formatJobLocation, overrides)).toEqual(expectedTexts);
+});
+
+test.each([
+  ['일급 130000원', null],
+  ['월급 240만원 ~ 270만원', null],
+  ['일급 130,000원 이상, 협의 가능', '일급 130,000원 이상, 협의 가능'],
+])('the qualified pay text of %s is %s', (payText, expectedText) => {
+  expect(getQualifiedPayText(createFakeJob('id', { payText }))).toBe(expectedText);
 });

@@ -6,7 +6,7 @@ import { useTranslation } from '@/lib/i18n';
 import { formatKoreaTime } from '@/lib/korea-time';
 import { getFullRegionName } from '@/lib/regions';
 
-import { formatJobPay } from '../services/formatJob';
+import { formatJobPay, getQualifiedPayText } from '../services/formatJob';
 
 interface JobFactsProps {
   job: Job;
@@ -19,7 +19,7 @@ export function JobFacts({ job }: JobFactsProps): ReactNode {
   const closingDate = job.closesAt && formatKoreaTime(job.closesAt, 'date', language);
   const facts = [
     ['region', regionNames.join('\n') || t('jobs.job.noRegion')],
-    ['listedPay', job.payMinWon === null ? null : job.payText],
+    ['listedPay', getQualifiedPayText(job)],
     ['employmentType', job.employmentType],
     ['workSchedule', job.workSchedule],
     ['career', job.career],

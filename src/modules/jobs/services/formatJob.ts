@@ -3,6 +3,8 @@ import type { Translator } from '@/lib/i18n';
 import { formatInteger } from '@/lib/money';
 import { getFullRegionName } from '@/lib/regions';
 
+const PERIOD_AND_AMOUNTS_PATTERN = /^[가-힣]{2}[\d\s,.~천만억원]+$/;
+
 /** Formats the parsed pay, or returns the source's own text if it states no amount. */
 export function formatJobPay(job: Job, { t, language }: Translator): string {
   const { payPeriod, payMinWon, payMaxWon } = job;
@@ -18,6 +20,11 @@ export function formatJobPay(job: Job, { t, language }: Translator): string {
   const maximum = formatAmount(maxWon);
   const amount = minimum === maximum ? minimum : t('jobs.job.payRange', { minimum, maximum });
   return t(`jobs.job.pay.${payPeriod}`, { amount });
+}
+
+/** Returns the source's pay text if it says more than `formatJobPay`, such as 이상 or 협의 가능. */
+export function getQualifiedPayText({ payText, payMinWon }: Job): string | null {
+  return payMinWon === null || PERIOD_AND_AMOUNTS_PATTERN.test(payText) ? null : payText;
 }
 
 /** Formats the first region, the number of others and, in a "near me" list, the distance. */

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { SuspensionNotice } from '@/components/SuspensionNotice';
-import { Button } from '@/components/ui';
+import { Button, ButtonRow } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { useIsSuspended } from '@/lib/session';
-import { spacing } from '@/theme';
 
 import { useOpenComposer } from '../hooks/useOpenComposer';
 
@@ -15,23 +13,16 @@ export function SiteActions({ siteName }: { siteName: string }): ReactNode {
   if (useIsSuspended()) return <SuspensionNotice />;
 
   return (
-    <View style={styles.row}>
+    <ButtonRow>
       <Button
         variant="outline"
         label={t('sites.detail.askQuestion')}
         onPress={() => openComposer({ board: 'qna', siteName })}
-        style={styles.button}
       />
       <Button
         label={t('sites.detail.writeReview')}
         onPress={() => openComposer({ board: 'review', siteName })}
-        style={styles.button}
       />
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

@@ -21,7 +21,7 @@ export const sites: typeof english = {
     title: '현장',
     latestReview: '최근 후기 %{date}',
     countingRule: '한 사람당 가장 최근 후기 하나만 반영해요.',
-    conditions: '다녀온 사람들 말로는',
+    conditions: '다녀온 사람들의 평가',
     answerCount: '%{total}명 중 %{yes}명',
     noAnswers: '응답 없음',
     medianPay: '일당 중간값',
