@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Touchable } from '@/components/ui';
+import { useOpenPage } from '@/components/useOpenPage';
 import { sizes } from '@/theme';
 
-import { useOpenPage } from '../hooks/useOpenPage';
 import { ATTRIBUTIONS, type JobProvider } from '../services/attributions';
 
 interface SourceAttributionProps {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { AppText, DetailScreen, ListRow, SectionHeading } from '@/components/ui';
+import { useOpenPage } from '@/components/useOpenPage';
 import { useTranslation } from '@/lib/i18n';
 
 import { FilingNumber } from '../components/FilingNumber';
-import { useOpenPage } from '../hooks/useOpenPage';
 import { ATTRIBUTIONS, JOB_PROVIDERS } from '../services/attributions';
 
 export function DataCreditsScreen(): ReactNode {

@@ -11,6 +11,7 @@ import {
   Notice,
   ScreenScrollView,
 } from '@/components/ui';
+import { useOpenPage } from '@/components/useOpenPage';
 import { api, type Job } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import type { ScreenProps } from '@/lib/navigation';
@@ -20,7 +21,6 @@ import { CompanySiteRatings } from '@/modules/sites';
 import { FilingNumber } from '../components/FilingNumber';
 import { JobFacts } from '../components/JobFacts';
 import { SourceAttribution } from '../components/SourceAttribution';
-import { useOpenPage } from '../hooks/useOpenPage';
 import { WORK24_BUTTON_LABEL } from '../services/attributions';
 
 export function JobDetailScreen({ navigation, route }: ScreenProps<'JobDetail'>): ReactNode {

@@ -16,6 +16,7 @@ export const common = {
   offline: "You're offline",
   unreachable: "Can't reach the server",
   savedAt: 'Saved at %{time}',
+  openPageFailed: "Couldn't open the page. Check that a browser is installed.",
   unknownError: 'Something went wrong. Please try again.',
   tabs: {
     community: 'Community',

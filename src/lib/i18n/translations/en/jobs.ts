@@ -68,7 +68,6 @@ export const jobs = {
     untilFilled: 'When filled',
     source: 'Source',
     openSource: 'Open the source page',
-    openFailed: "Couldn't open the page. Check that a browser is installed.",
     disclaimer:
       'Harupum only shares information. Responsibility for hiring matters lies between you and the employer.',
     closedTitle: 'This job has closed',

@@ -18,6 +18,7 @@ export const common: typeof english = {
   offline: '인터넷이 끊겼어요',
   unreachable: '서버에 연결이 안 돼요',
   savedAt: '%{time}에 저장한 내용이에요',
+  openPageFailed: '페이지를 열지 못했어요. 인터넷 브라우저가 있는지 확인해 주세요.',
   unknownError: '문제가 생겼어요. 다시 해 보세요.',
   tabs: {
     community: '커뮤니티',

@@ -69,7 +69,6 @@ export const jobs: typeof english = {
     untilFilled: '채용 시까지',
     source: '출처',
     openSource: '채용정보 제공사이트로 이동',
-    openFailed: '페이지를 열지 못했어요. 인터넷 브라우저가 있는지 확인해 주세요.',
     disclaimer:
       '하루품은 정보를 공유하는 곳이에요. 채용에 관한 책임은 구직자와 구인 업체에 있어요.',
     closedTitle: '마감된 공고예요',

@@ -1,13 +1,14 @@
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { useToast } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
+
+import { useToast } from './ui';
 
 /** Returns a function that opens `url` in the in-app browser and reports a failure. */
 export function useOpenPage(): (url: string) => void {
   const { t } = useTranslation();
   const showToast = useToast();
   return (url) => {
-    openBrowserAsync(url).catch(() => showToast({ message: t('jobs.detail.openFailed') }));
+    openBrowserAsync(url).catch(() => showToast({ message: t('common.openPageFailed') }));
   };
 }
