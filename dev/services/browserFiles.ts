@@ -18,4 +18,5 @@ export const browserFiles: FileService = {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
     return file ? { byteCount: file.size, readText: () => file.text() } : null;
   },
+  deleteCachedFiles: async () => {},
 };

@@ -65,6 +65,9 @@ export function createFakeFiles(): FakeFiles {
     shareText: async (text) => void files.sharedTexts.push(text),
     shareFile: async (file) => void files.sharedFiles.push(file),
     pickFile: async () => files.fileToPick,
+    async deleteCachedFiles() {
+      files.sharedFiles = [];
+    },
   };
   return files;
 }

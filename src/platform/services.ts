@@ -46,6 +46,8 @@ export interface FileService {
   shareFile(file: SharedFile): Promise<void>;
   /** Resolves to null if the member cancels. */
   pickFile(): Promise<PickedFile | null>;
+  /** Deletes the copies that `shareFile` and `pickFile` leave in the app's cache. */
+  deleteCachedFiles(): Promise<void>;
 }
 
 /** Photos are referenced by relative name, because iOS moves the app's directory on updates. */

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore } from '@reduxjs/toolkit';
 import * as fc from 'fast-check';
 
+import { createFakeFiles } from '../../../../dev/services/createFakeDeviceServices';
 import { parseBackup, serializeBackup } from '../services/backup';
 import {
   countWorkEntries,
@@ -26,10 +27,16 @@ import { entryArbitrary } from './entryArbitrary';
 import { failNextWrite } from './storageFaults';
 import { storeEntries } from './storeEntries';
 
+let files;
 let store;
 
 beforeEach(() => {
-  store = configureStore({ reducer: workLogReducers });
+  files = createFakeFiles();
+  store = configureStore({
+    reducer: workLogReducers,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument: { services: { files } } } }),
+  });
 });
 
 async function readAllEntries() {
@@ -244,6 +251,14 @@ describe('eraseWorkLog', () => {
 
     expect(await AsyncStorage.getAllKeys()).toEqual(['language']);
     expect(store.getState().workLog.months).toEqual({ '2027-04': [] });
+  });
+
+  it('deletes the cached copy of a shared backup', async () => {
+    await files.shareFile({ fileName: 'backup.json', mimeType: 'application/json', content: '{}' });
+
+    await store.dispatch(eraseWorkLog());
+
+    expect(files.sharedFiles).toEqual([]);
   });
 });
 

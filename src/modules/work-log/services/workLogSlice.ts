@@ -88,8 +88,9 @@ export function restoreEntries(backupEntries: readonly WorkEntry[]): StorageThun
 }
 
 export function eraseWorkLog(): StorageThunk {
-  return (dispatch) =>
+  return (dispatch, _getState, { services }) =>
     runSerially(async () => {
+      await services.files.deleteCachedFiles();
       const months = await listStoredMonths();
       await removeMonths(months);
       dispatch(monthsUpdated(await readMonths(months)));
