@@ -43,7 +43,7 @@ describe('for a member', () => {
 
     await pressButton(`${BOOTS}, Opens external store`);
 
-    expect(await screen.findByText(/Couldn't open the store/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Couldn't open the page/)).toBeOnTheScreen();
   });
 
   test('a category without items shows the empty state', async () => {

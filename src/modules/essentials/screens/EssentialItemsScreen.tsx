@@ -1,11 +1,11 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PagedList } from '@/components/PagedList';
-import { AppText, Badge, Card, DetailScreen, EmptyState, useToast } from '@/components/ui';
+import { AppText, Badge, Card, DetailScreen, EmptyState } from '@/components/ui';
+import { useOpenPage } from '@/components/useOpenPage';
 import { api, type EssentialItem } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import type { ScreenProps } from '@/lib/navigation';
@@ -45,17 +45,11 @@ export function EssentialItemsScreen({ route }: ScreenProps<'EssentialItems'>): 
 
 const ItemCard = memo(function ItemCard({ item }: { item: EssentialItem }): ReactNode {
   const { t } = useTranslation();
-  const showToast = useToast();
-
-  function openStore(): void {
-    openBrowserAsync(item.affiliateUrl).catch(() =>
-      showToast({ message: t('essentials.openFailed') }),
-    );
-  }
+  const openPage = useOpenPage();
 
   return (
     <Card
-      onPress={openStore}
+      onPress={() => openPage(item.affiliateUrl)}
       accessibilityLabel={`${item.name}, ${t('essentials.opensStore')}`}
       style={styles.card}
     >

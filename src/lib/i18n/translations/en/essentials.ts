@@ -12,7 +12,6 @@ export const essentials = {
     other: 'Other gear',
   },
   opensStore: 'Opens external store',
-  openFailed: "Couldn't open the store. Check that a browser is installed.",
   emptyTitle: 'No items here yet',
   emptyMessage: 'Try another category.',
   manage: {

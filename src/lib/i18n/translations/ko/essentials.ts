@@ -14,7 +14,6 @@ export const essentials: typeof english = {
     other: '기타 장비',
   },
   opensStore: '외부 쇼핑몰로 이동',
-  openFailed: '쇼핑몰을 열지 못했어요. 인터넷 앱이 있는지 확인해 주세요.',
   emptyTitle: '아직 상품이 없어요',
   emptyMessage: '다른 분류를 둘러보세요.',
   manage: {
