@@ -21,7 +21,7 @@ export const privacyPolicy: DocumentSection[] = [
     heading: 'What others can see',
     paragraphs: [
       'Anyone can read your posts, photos and comments, with your current nickname. A face, a date or a detail of your shift can still identify you, so check before you post.',
-      'The pay you enter in a review is shown to others only as part of a rounded median of at least five members.',
+      'The pay you enter in a review is shown to others only as part of a rounded median of at least five members. At a site with few reviews, someone with several accounts could still estimate it, so you can leave it blank.',
       'A member who blocks you keeps the nickname you had then in their list, until they unblock you or either account is deleted.',
       'If you win a draw, your nickname appears with the result.',
       'Other members never see your birth year, blocks or reports. The operator’s screens do not show who made a report.',
