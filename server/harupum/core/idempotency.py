@@ -79,7 +79,7 @@ def idempotent(view: View) -> View:
 
 
 def erase_stored_response(*resource_ids: UUID) -> None:
-    """Erase the stored copies of deleted resources. Their keys still prevent a second create."""
+    """Erase the copies of edited or deleted resources. Their keys still prevent a second create."""
     db.session.execute(
         update(IdempotencyRecord)
         .where(
@@ -104,5 +104,5 @@ def _replay_response(record: IdempotencyRecord) -> Response:
         message = f"This {HEADER_NAME} was already used for {record.path}."
         raise ApiError(409, "idempotency_key_reused", message)
     if record.response_body is None:
-        raise NotFoundError(f"The resource created with this {HEADER_NAME} has been deleted.")
+        raise NotFoundError(f"The resource of this {HEADER_NAME} has been edited or deleted.")
     return Response(record.response_body, record.response_status, mimetype="application/json")
