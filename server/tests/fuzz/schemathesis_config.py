@@ -12,6 +12,7 @@ from tests.support.factories import UserFactory
 
 KNOWN_VALUE_PROBABILITY = 0.8
 COLUMNS_BY_PARAMETER = {
+    "path.announcement_id": ["announcements.id"],
     "path.block_id": ["blocks.id"],
     "path.comment_id": ["comments.id"],
     "path.file_name": ["post_images.file_name"],
