@@ -6,7 +6,7 @@ from datetime import date, datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, func, select, tuple_
+from sqlalchemy import ColumnElement, delete, func, literal, select
 
 from harupum.accounts.service import lock_member
 from harupum.core.errors import ApiError
@@ -78,10 +78,10 @@ def is_held_in_week(member_id: UUID, week_id: str) -> ColumnElement[bool]:
     """Return the SQL condition for the member's tickets of one week.
 
     PostgreSQL estimates no rows for a week that is newer than its statistics, so a plain
-    `week_id = …` scans the whole week in the (week_id, id) index. A row comparison cannot use it.
+    `week_id = …` scans the whole week in the (week_id, id) index. A subquery hides the value.
     """
-    columns, values = tuple_(Ticket.user_id, Ticket.week_id), (member_id, week_id)
-    return and_(Ticket.user_id == member_id, columns >= values, columns <= values)
+    opaque_week_id = select(literal(week_id)).scalar_subquery()
+    return (Ticket.user_id == member_id) & (Ticket.week_id == opaque_week_id)
 
 
 def get_ticket_week(member_id: UUID) -> TicketWeek:
