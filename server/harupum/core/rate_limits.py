@@ -40,8 +40,14 @@ def _get_member_key() -> str:
     return _hash_subject(str(get_current_user().id))
 
 
-# While Redis is unreachable, each process counts in its own memory.
-limiter = Limiter(_get_address_key, strategy="moving-window", in_memory_fallback_enabled=True)
+limiter = Limiter(
+    _get_address_key,
+    strategy="moving-window",
+    # While Redis is unreachable, each process counts in its own memory.
+    in_memory_fallback_enabled=True,
+    # Only the first request that fails falls back; simultaneous ones would raise.
+    swallow_errors=True,
+)
 
 
 def limit_per_address(limit: str) -> Callable[[View], View]:

@@ -1,5 +1,10 @@
+from threading import Barrier
+
 import pytest
-from redis import Redis
+from redis import Redis, RedisError
+
+from harupum.core.rate_limits import limiter
+from tests.support.concurrency import TIMEOUT_SECONDS, run_simultaneously
 
 pytestmark = pytest.mark.usefixtures("rate_limits")
 
@@ -52,3 +57,20 @@ def test_redis_key_holds_no_address(visitor_client, settings):
 
     [key] = Redis.from_url(settings.redis_url).keys(f"{settings.redis_namespace}:limits:*")
     assert ADDRESS not in key.decode()
+
+
+def test_simultaneous_requests_are_served_when_redis_fails(create_client, monkeypatch):
+    barrier = Barrier(2)
+
+    def fail_simultaneously(*_args, **_kwargs):
+        barrier.wait(TIMEOUT_SECONDS)
+        raise RedisError
+
+    monkeypatch.setattr(limiter.storage, "acquire_entry", fail_simultaneously)
+    monkeypatch.setattr(limiter.storage, "check", lambda: False)
+    # Restores the flag that would keep later tests on the in-memory fallback.
+    monkeypatch.setattr(limiter, "_storage_dead", False)
+
+    responses = run_simultaneously([lambda: log_in(create_client())] * barrier.parties)
+
+    assert [response.status_code for response in responses] == [401, 401]
