@@ -4,14 +4,12 @@ from collections.abc import Callable
 from functools import wraps
 from typing import Any
 
-from flask import Response
-from flask_jwt_extended import get_current_user, verify_jwt_in_request
+from flask import g, request
 
 from harupum.accounts.models import User
-from harupum.accounts.sessions import find_session_member, get_refusal_code
+from harupum.accounts.sessions import decode_session_token, find_session_member, get_refusal_code
 from harupum.core.api import View, document_view
 from harupum.core.errors import ApiError, ForbiddenError
-from harupum.core.extensions import jwt
 
 _TOKEN_REQUIRED: list[dict[str, list[str]]] = [{"sessionToken": []}]
 _TOKEN_OPTIONAL = [*_TOKEN_REQUIRED, {}]
@@ -25,12 +23,12 @@ class UnauthorizedError(ApiError):
 
 def allow_visitor(view: View) -> View:
     """Admit everyone. A token is optional, but an invalid one is refused."""
-    return _guard_view(view, lambda: verify_jwt_in_request(optional=True), _TOKEN_OPTIONAL)
+    return _guard_view(view, _identify_caller, _TOKEN_OPTIONAL)
 
 
 def require_member(view: View) -> View:
     """Admit any member, including a suspended one."""
-    return _guard_view(view, verify_jwt_in_request, _TOKEN_REQUIRED)
+    return _guard_view(view, _verify_member, _TOKEN_REQUIRED)
 
 
 def require_active_member(view: View) -> View:
@@ -53,7 +51,7 @@ def get_current_member() -> User:
 
 def get_optional_member() -> User | None:
     """Return the caller of an `allow_visitor` route, or None for a visitor."""
-    member: User | None = get_current_user()
+    member: User | None = g.member
     return member
 
 
@@ -66,13 +64,33 @@ def _guard_view(view: View, verify_access: Callable[[], object], security: objec
     return document_view(run_guarded, security=security)
 
 
+def _identify_caller() -> None:
+    """Set `g.member` to the owner of the bearer token, or to None if there is no such token."""
+    authorization = request.authorization
+    if authorization is None or authorization.type != "bearer":
+        g.member = None
+        return
+    claims = decode_session_token(authorization.token or "")
+    if claims is None:
+        raise UnauthorizedError
+    g.member = find_session_member(claims)
+    if g.member is None:
+        raise UnauthorizedError(get_refusal_code(claims))
+
+
+def _verify_member() -> None:
+    _identify_caller()
+    if g.member is None:
+        raise UnauthorizedError
+
+
 def _verify_active_member() -> None:
-    verify_jwt_in_request()
+    _verify_member()
     _refuse_suspended_member()
 
 
 def _verify_moderator() -> None:
-    verify_jwt_in_request()
+    _verify_member()
     if not get_current_member().is_moderator:
         raise ForbiddenError("This route requires the moderator role.")
     _refuse_suspended_member()
@@ -81,20 +99,3 @@ def _verify_moderator() -> None:
 def _refuse_suspended_member() -> None:
     if get_current_member().is_suspended:
         raise ApiError(403, "account_suspended", "A suspended account cannot write.")
-
-
-@jwt.user_lookup_loader
-def _load_member(_header: dict[str, Any], claims: dict[str, Any]) -> User | None:
-    return find_session_member(claims)
-
-
-@jwt.user_lookup_error_loader
-def _handle_unknown_session(_header: dict[str, Any], claims: dict[str, Any]) -> Response:
-    return UnauthorizedError(get_refusal_code(claims)).to_response()
-
-
-@jwt.unauthorized_loader
-@jwt.invalid_token_loader
-@jwt.expired_token_loader
-def _handle_token_error(*_reason: object) -> Response:
-    return UnauthorizedError().to_response()

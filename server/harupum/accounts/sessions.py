@@ -3,6 +3,8 @@
 from typing import Any
 from uuid import UUID
 
+import jwt
+from flask import current_app
 from flask_jwt_extended import create_access_token
 from sqlalchemy import bindparam, select
 
@@ -21,6 +23,16 @@ def create_session_token(member: User) -> str:
         additional_claims={"version": member.session_version, "iat": 0, "nbf": 0},
     )
     return token
+
+
+def decode_session_token(token: str) -> dict[str, Any] | None:
+    """Return the claims of `token`, or None if it is malformed or its signature is invalid."""
+    config = current_app.config
+    try:
+        # Flask-JWT-Extended parses a token four times, which costs 15% of a feed request.
+        return jwt.decode(token, config["JWT_SECRET_KEY"].encode(), [config["JWT_ALGORITHM"]])
+    except (jwt.PyJWTError, UnicodeError):
+        return None
 
 
 def find_session_member(claims: dict[str, Any]) -> User | None:

@@ -6,8 +6,7 @@ from functools import wraps
 from typing import Any
 from uuid import UUID
 
-from flask import Response, make_response, request
-from flask_jwt_extended import get_current_user
+from flask import Response, g, make_response, request
 from sqlalchemy import ARRAY, ForeignKey, Text, any_, delete, literal, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
@@ -60,7 +59,7 @@ def idempotent(view: View) -> View:
         key = get_idempotency_key()
         if key is None:
             return view(*args, **kwargs)
-        member_id = get_current_user().id
+        member_id = g.member.id
         record = db.session.scalar(
             insert(IdempotencyRecord)
             .values(member_id=member_id, key=key, path=request.path)

@@ -6,8 +6,7 @@ import time
 from collections.abc import Callable
 from ipaddress import AddressValueError, IPv6Address, IPv6Network
 
-from flask import Flask, Response, request
-from flask_jwt_extended import get_current_user
+from flask import Flask, Response, g, request
 from flask_limiter import Limiter, RateLimitExceeded
 
 from harupum.core.api import View
@@ -37,7 +36,7 @@ def _identify_subscriber(address_text: str) -> str:
 
 
 def _get_member_key() -> str:
-    return _hash_subject(str(get_current_user().id))
+    return _hash_subject(str(g.member.id))
 
 
 limiter = Limiter(
