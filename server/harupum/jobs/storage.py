@@ -1,7 +1,7 @@
 """The statements with which a sync writes listings."""
 
 import json
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from datetime import timedelta
 from itertools import chain
 from typing import Any
@@ -9,6 +9,7 @@ from uuid import uuid4
 
 from sqlalchemy import (
     JSON,
+    ColumnElement,
     Row,
     Text,
     Uuid,
@@ -63,7 +64,8 @@ def upsert_listings(
     )
     listings = db.session.execute(statement).all()
     _replace_listing_regions(listings)
-    mark_duplicates({listing.duplicate_key for listing in listings})
+    duplicate_keys = literal(list({listing.duplicate_key for listing in listings}), ARRAY(Text))
+    _mark_duplicates(JobListing.duplicate_key == any_(duplicate_keys))
     return len(listings)
 
 
@@ -95,17 +97,18 @@ def delete_unseen_listings(provider: JobProvider, run_number: int) -> None:
     db.session.execute(statement, execution_options=_BULK_OPTIONS)
 
 
-def mark_duplicates(duplicate_keys: Collection[str] | None = None) -> None:
-    """Recompute `is_duplicate` for the listings with `duplicate_keys`, or for all."""
+def restore_orphaned_duplicates() -> None:
+    """Serve again the duplicates whose preferred copy has changed, expired or been deleted."""
+    _mark_duplicates(JobListing.is_duplicate.is_(True))
+
+
+def _mark_duplicates(scope: ColumnElement[bool]) -> None:
+    """Recompute `is_duplicate` for the listings in `scope`."""
     statement = (
         update(JobListing)
-        .where(JobListing.is_duplicate != has_preferred_copy())
+        .where(scope, JobListing.is_duplicate != has_preferred_copy())
         .values(is_duplicate=~JobListing.is_duplicate)
     )
-    if duplicate_keys is not None:
-        statement = statement.where(
-            JobListing.duplicate_key == any_(literal(list(duplicate_keys), ARRAY(Text)))
-        )
     db.session.execute(statement, execution_options=_BULK_OPTIONS)
 
 

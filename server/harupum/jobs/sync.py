@@ -77,8 +77,7 @@ def sync_source(
             run.error = f"Unexpected {type(error).__name__}; see the server log"
             logger.exception("Job source %s failed unexpectedly.", source.provider)
         _record_run(state, run)
-        # The listing that hid a duplicate may have expired or been deleted.
-        storage.mark_duplicates()
+        storage.restore_orphaned_duplicates()
         db.session.commit()
         return run
 
