@@ -1,3 +1,4 @@
+import { toKoreaTime } from '../src/lib/korea-time';
 import { createNickname } from '../tests/support/serverClient';
 import { expect, saveScreenshot, test } from './support/fixtures';
 
@@ -21,3 +22,12 @@ for (const language of ['ko', 'en']) {
     await expect(page.getByTestId('tab-community')).toBeVisible();
   });
 }
+
+test('the birthday question scrolls into view on a small screen', async ({ openApp }) => {
+  const page = await openApp({ account: 'newUser', viewport: { width: 320, height: 480 } });
+  const birthYear = toKoreaTime(Date.now()).getFullYear() - 14;
+
+  await page.getByTestId('age-gate-birth-year').fill(String(birthYear));
+
+  await expect(page.getByRole('radio', { name: 'Not yet' })).toBeInViewport({ ratio: 1 });
+});

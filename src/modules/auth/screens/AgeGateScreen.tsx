@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Button, DetailScreen, Field, FormTextField, Screen, ChipGroup } from '@/components/ui';
 import { type Translate, useTranslation } from '@/lib/i18n';
 import { toKoreaTime } from '@/lib/korea-time';
 import type { ScreenProps } from '@/lib/navigation';
+import { spacing } from '@/theme';
 
 import { StepHeading } from '../components/StepHeading';
 import { WelcomeHeading } from '../components/WelcomeHeading';
@@ -50,6 +52,7 @@ export function AgeGateScreen({ navigation }: ScreenProps<'AgeGate'>): ReactNode
   const { t } = useTranslation();
   const [currentYear] = useState(() => toKoreaTime(Date.now()).getFullYear());
   const [isFirstLaunch] = useState(() => !navigation.canGoBack());
+  const scrollRef = useRef<ScrollView>(null);
   const { control, handleSubmit } = useForm<AgeValues, unknown, AgeDeclaration>({
     defaultValues: { birthYear: '', birthday: null },
     resolver: zodResolver(createAgeSchema(t, currentYear)),
@@ -57,8 +60,9 @@ export function AgeGateScreen({ navigation }: ScreenProps<'AgeGate'>): ReactNode
   const birthYearText = useWatch({ control, name: 'birthYear' });
   const submit = handleSubmit((declaration) => navigation.navigate('TermsConsent', declaration));
 
+  // On a small screen, an error or the birthday question would otherwise appear out of view.
   const fields = (
-    <>
+    <View onLayout={() => scrollRef.current?.scrollToEnd()} style={styles.fields}>
       <FormTextField
         control={control}
         name="birthYear"
@@ -86,7 +90,7 @@ export function AgeGateScreen({ navigation }: ScreenProps<'AgeGate'>): ReactNode
           )}
         />
       )}
-    </>
+    </View>
   );
   const footer = (
     <>
@@ -101,14 +105,18 @@ export function AgeGateScreen({ navigation }: ScreenProps<'AgeGate'>): ReactNode
   );
 
   return isFirstLaunch ? (
-    <Screen scrollable footer={footer}>
+    <Screen scrollable scrollRef={scrollRef} footer={footer}>
       <WelcomeHeading />
       {fields}
     </Screen>
   ) : (
-    <DetailScreen title={t('auth.signUp')} scrollable footer={footer}>
+    <DetailScreen title={t('auth.signUp')} scrollable scrollRef={scrollRef} footer={footer}>
       <StepHeading title={t('auth.prompt.signUpTitle')} message={t('auth.prompt.message')} />
       {fields}
     </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+});
