@@ -15,7 +15,14 @@ const createTabScreen = (name, options) => ({
 });
 
 const newUserScreens = [
-  { route: 'AgeGate' },
+  {
+    route: 'AgeGate',
+    async visitStates({ page, texts, check }) {
+      await page.getByTestId('age-gate-birth-year').fill(String(parseInt(getToday()) - 14));
+      await page.getByText(texts.auth.age.birthdayQuestion).waitFor();
+      await check('birthday');
+    },
+  },
   {
     route: 'SignIn',
     async visitStates({ press, check }) {
@@ -271,6 +278,14 @@ const operatorScreens = [
       }
     },
   },
+  {
+    route: 'PostDetail',
+    getParams: ({ post }) => ({ postId: post.id }),
+    async visitStates({ press, check }) {
+      await press('post-actions');
+      await check('menu');
+    },
+  },
   { route: 'Suspensions' },
   { route: 'AuditLog' },
   { route: 'MergeSite', getParams: ({ site }) => ({ siteId: site.id, siteName: site.name }) },
@@ -312,7 +327,7 @@ export const LONG_CONTENT_SCREENS = [
       await check('list');
     },
   }),
-  { route: 'WorkEntryForm', getParams: () => ({ date: getToday(), entry: buildLongEntries()[0] }) },
+  { route: 'WorkEntryForm', getParams: () => ({ entry: buildLongEntries()[0] }) },
   { route: 'UnpaidWages' },
   { route: 'WorkStatistics' },
 ];

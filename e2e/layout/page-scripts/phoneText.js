@@ -36,8 +36,10 @@
   }
 
   function shrinkToFit(element) {
+    const content = new Range();
+    content.selectNodeContents(element);
     const isOverflowing = () =>
-      element.scrollWidth > element.clientWidth || element.scrollHeight > element.clientHeight + 2;
+      content.getBoundingClientRect().width > element.getBoundingClientRect().width;
     while (isOverflowing() && readMetrics(element).fontSize > MIN_FONT_SIZE) {
       overrideMetrics(element, readMetrics(element), SHRINK_STEP);
     }

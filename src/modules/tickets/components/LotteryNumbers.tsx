@@ -9,6 +9,8 @@ import { colors, type Hue, hues, iconSizes, radii, spacing } from '@/theme';
 // The lottery's own ball colours for 1–10, 11–20, 21–30, 31–40 and 41–45.
 const BALL_HUES: Hue[] = ['amber', 'blue', 'rose', 'slate', 'green'];
 const BALL_SIZE = 30;
+/** Keeps the seven balls on one line at 320 pt. */
+const MAX_BALL_FONT_SCALE = 1.25;
 
 interface LotteryNumbersProps {
   winningNumbers: number[];
@@ -38,7 +40,11 @@ function LotteryBall({ number }: { number: number }): ReactNode {
 
   return (
     <View style={[styles.ball, { backgroundColor: hue.fill, borderColor: hue.border }]}>
-      <AppText variant="label" weight="bold" style={{ color: hue.text }}>
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={MAX_BALL_FONT_SCALE}
+        style={{ color: hue.text }}
+      >
         {number}
       </AppText>
     </View>

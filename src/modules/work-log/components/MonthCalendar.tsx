@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { formatKoreaTime } from '@/lib/korea-time';
-import { spacing } from '@/theme';
+import { sizes } from '@/theme';
 
 import { groupBy } from '../services/collections';
 import { buildCalendarWeeks } from '../services/months';
@@ -85,8 +85,8 @@ export function MonthCalendar({
 }
 
 const styles = StyleSheet.create({
-  // Extends into the gutter, so that a column is 44 pt wide on a 320 pt screen.
-  calendar: { marginHorizontal: 6 - spacing.gutter },
+  // On a narrow screen, it extends into the gutter to keep each day a full touch target.
+  calendar: { alignSelf: 'center', width: '100%', minWidth: 7 * sizes.touchTarget },
   week: { flexDirection: 'row' },
   column: { flex: 1 },
 });

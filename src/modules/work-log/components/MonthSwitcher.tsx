@@ -42,7 +42,7 @@ export function MonthSwitcher({
         style={styles.title}
         testID="work-log-month"
       >
-        <AppText variant="heading" weight="bold" align="center" maxFontSizeMultiplier={1.4}>
+        <AppText variant="heading" align="center" numberOfLines={1} adjustsFontSizeToFit>
           {formatMonth(month, language)}
         </AppText>
       </Touchable>
