@@ -32,6 +32,7 @@ export { SearchField } from './SearchField';
 export { SectionHeading } from './SectionHeading';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
+export { SpreadRow } from './SpreadRow';
 export { StarRating, StarRatingInput } from './StarRating';
 export { Stat } from './Stat';
 export { TabScreen } from './TabScreen';

@@ -1,11 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { AppText, Badge, Card } from '@/components/ui';
+import { AppText, Badge, Card, SpreadRow } from '@/components/ui';
 import type { IncentiveNotice } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { formatWon } from '@/lib/money';
-import { spacing } from '@/theme';
 
 import { describeValidDate } from '../services/describeNotification';
 
@@ -31,7 +30,7 @@ export const IncentiveCard = memo(function IncentiveCard({
           {`${regionName} · ${t(`common.industries.${industry}`)}`}
         </AppText>
       </View>
-      <View style={styles.terms}>
+      <SpreadRow>
         <AppText variant="title" color={status === 'valid' ? 'primary' : 'textSecondary'}>
           {`+${formatWon(amountWon, language)}`}
         </AppText>
@@ -43,18 +42,8 @@ export const IncentiveCard = memo(function IncentiveCard({
             label={t(`notifications.incentives.statuses.${status}`)}
           />
         )}
-      </View>
+      </SpreadRow>
       {children}
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  terms: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
 });

@@ -7,7 +7,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Badge, Card } from '@/components/ui';
+import { AppText, Badge, Card, SpreadRow } from '@/components/ui';
 import type { Notification } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useAppDispatch } from '@/lib/redux';
@@ -56,12 +56,12 @@ export const NotificationRow = memo(function NotificationRow({
         <AppText variant="bodySmall" color="textSecondary">
           {actorNickname ? t('notifications.inbox.commenter', { nickname: actorNickname }) : body}
         </AppText>
-        <View style={styles.status}>
+        <SpreadRow>
           <AppText variant="caption" color="textSecondary">
             {formatTimeAgo(createdAt, now, translator)}
           </AppText>
           {isExpired && <Badge label={t('notifications.incentives.statuses.expired')} />}
-        </View>
+        </SpreadRow>
       </View>
       {isNew && (
         <View role="img" aria-label={t('notifications.inbox.unread')} style={styles.unreadDot} />
@@ -80,13 +80,5 @@ const styles = StyleSheet.create({
     marginTop: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
-  },
-  status: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingTop: spacing.xs,
   },
 });

@@ -1,11 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, Divider, useConfirm, useToast } from '@/components/ui';
+import { AppText, Button, Divider, SpreadRow, useConfirm, useToast } from '@/components/ui';
 import { api, type PublishedIncentive } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { formatInteger } from '@/lib/money';
-import { spacing } from '@/theme';
 
 import { IncentiveCard } from './IncentiveCard';
 
@@ -39,7 +37,7 @@ export const PublishedIncentiveCard = memo(function PublishedIncentiveCard({
   return (
     <IncentiveCard notice={notice} regionName={regionName}>
       <Divider />
-      <View style={styles.footer}>
+      <SpreadRow>
         <AppText variant="bodySmall" color="textSecondary">
           {recipientCount === null
             ? t('notifications.manage.sending')
@@ -58,17 +56,7 @@ export const PublishedIncentiveCard = memo(function PublishedIncentiveCard({
             onPress={confirmWithdrawal}
           />
         )}
-      </View>
+      </SpreadRow>
     </IncentiveCard>
   );
-});
-
-const styles = StyleSheet.create({
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
 });

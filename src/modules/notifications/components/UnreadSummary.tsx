@@ -1,8 +1,7 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, useToast } from '@/components/ui';
+import { AppText, Button, SpreadRow, useToast } from '@/components/ui';
 import { api } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 
@@ -22,7 +21,7 @@ export function UnreadSummary({ unreadCount }: UnreadSummaryProps): ReactNode {
   }
 
   return (
-    <View style={styles.row}>
+    <SpreadRow>
       <AppText variant="label" color="textSecondary">
         {t('notifications.inbox.unreadCount', { count: unreadCount })}
       </AppText>
@@ -34,15 +33,6 @@ export function UnreadSummary({ unreadCount }: UnreadSummaryProps): ReactNode {
         loading={isLoading}
         onPress={markAllRead}
       />
-    </View>
+    </SpreadRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-});

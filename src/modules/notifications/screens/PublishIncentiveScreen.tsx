@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { DateTimeField } from '@/components/DateTimeField';
+import { IndustryField } from '@/components/IndustryField';
 import { RegionPicker } from '@/components/RegionPicker';
 import {
   Button,
-  ChipGroup,
   DetailScreen,
-  Field,
   FormTextField,
   Notice,
   useDiscardGuard,
@@ -17,7 +16,6 @@ import {
 import { getRefusedFields } from '@/lib/api';
 import { useIsOnline } from '@/lib/app-status';
 import { useTranslation } from '@/lib/i18n';
-import { INDUSTRIES } from '@/lib/industries';
 import type { ScreenProps } from '@/lib/navigation';
 import { useKoreaDate } from '@/lib/useKoreaDate';
 
@@ -74,16 +72,11 @@ export function PublishIncentiveScreen({ navigation }: ScreenProps<'PublishIncen
         control={control}
         name="industry"
         render={({ field, fieldState }) => (
-          <Field label={t('notifications.publish.industry')} error={fieldState.error?.message}>
-            <ChipGroup
-              options={INDUSTRIES.map((value) => ({
-                value,
-                label: t(`common.industries.${value}`),
-              }))}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
+          <IndustryField
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
         )}
       />
       <Controller

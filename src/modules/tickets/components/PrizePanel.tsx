@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CopyButton } from '@/components/CopyButton';
-import { AppText, Badge, Button, Card, Notice } from '@/components/ui';
+import { AppText, Badge, Button, Card, Notice, SpreadRow } from '@/components/ui';
 import { type Prize, useClaimPrizeMutation } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { formatKoreaTime } from '@/lib/korea-time';
@@ -26,12 +26,12 @@ export const PrizePanel = memo(function PrizePanel({ prize }: PrizePanelProps): 
 
   return (
     <Card testID="prize-panel">
-      <View style={styles.header}>
+      <SpreadRow>
         <Badge hue="amber" icon={Gift} label={t('tickets.prize.won')} />
         <AppText variant="bodySmall" color="textSecondary">
           {formatDrawTitle(prize.closesAt, translator)}
         </AppText>
-      </View>
+      </SpreadRow>
       <AppText variant="heading">{prize.prize}</AppText>
       {status === 'awaitingVoucher' && <Notice message={t('tickets.prize.awaitingVoucher')} />}
       {status === 'ready' && (
@@ -66,12 +66,5 @@ export const PrizePanel = memo(function PrizePanel({ prize }: PrizePanelProps): 
 });
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
   code: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.primaryTint },
 });

@@ -1,12 +1,11 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { AppText, Badge, Card, Divider, Stat } from '@/components/ui';
+import { AppText, Badge, Card, Divider, SpreadRow, Stat } from '@/components/ui';
 import type { Draw, TicketWeek } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { formatKoreaTime } from '@/lib/korea-time';
-import { spacing } from '@/theme';
 
 import { useCurrentMinute } from '../hooks/useCurrentMinute';
 import { formatPrize, formatTicketCount } from '../services/drawLabels';
@@ -27,12 +26,12 @@ export function WeekCard({ week, draw }: WeekCardProps): ReactNode {
         <AppText role="heading" variant="label">
           {t('tickets.week.title')}
         </AppText>
-        <View style={styles.countRow}>
+        <SpreadRow>
           <AppText variant="display" color="primary" testID="tickets-count">
             {formatTicketCount(week.ticketCount, t)}
           </AppText>
           <Badge hue="green" icon={Clock} label={formatTimeLeft(week.closesAt, now, t)} />
-        </View>
+        </SpreadRow>
         <AppText variant="bodySmall" color="textSecondary">
           {t('tickets.week.closesAt', {
             date: formatKoreaTime(week.closesAt, 'monthDayWeekday', language),
@@ -53,13 +52,3 @@ export function WeekCard({ week, draw }: WeekCardProps): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  countRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-});

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, type AccessibilityProps } from 'react-native';
 
-import { AppText, Badge, Card, Touchable } from '@/components/ui';
+import { AppText, Badge, Card, SpreadRow, Touchable } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { formatKoreaTime } from '@/lib/korea-time';
 import { formatWon } from '@/lib/money';
@@ -11,7 +11,6 @@ import { spacing } from '@/theme';
 import { describeEntryWork } from '../services/formatting';
 import { findMinimumWageShortfall } from '../services/notices';
 import type { WorkEntry } from '../services/workEntry';
-import { SpreadRow } from './SpreadRow';
 
 interface EntryCardProps extends AccessibilityProps {
   entry: WorkEntry;

@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, Divider, Sheet, Stat, Touchable } from '@/components/ui';
+import { AppText, Card, Divider, Sheet, SpreadRow, Stat, Touchable } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { formatWon } from '@/lib/money';
 import { colors, iconSizes, sizes, spacing } from '@/theme';
@@ -12,7 +12,6 @@ import { computeTotals, estimateTotalNetPay } from '../services/totals';
 import type { WorkEntry } from '../services/workEntry';
 import { NetPayBreakdown } from './NetPayBreakdown';
 import { OutdatedRatesNote } from './OutdatedRatesNote';
-import { SpreadRow } from './SpreadRow';
 
 export function TotalsBar({ entries }: { entries: readonly WorkEntry[] }): ReactNode {
   const { t, language } = useTranslation();

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, ProgressBar } from '@/components/ui';
+import { AppText, ProgressBar, SpreadRow } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { formatWon } from '@/lib/money';
 import { spacing } from '@/theme';
 
 import { describeTotalWork } from '../services/formatting';
 import type { Totals } from '../services/totals';
-import { SpreadRow } from './SpreadRow';
 
 interface TotalsRowProps {
   title: string;

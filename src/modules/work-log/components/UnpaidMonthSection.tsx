@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Chip, Touchable } from '@/components/ui';
+import { AppText, Chip, SpreadRow, Touchable } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { formatKoreaTime } from '@/lib/korea-time';
 import { formatWon } from '@/lib/money';
@@ -12,7 +12,6 @@ import { colors, iconSizes, sizes, spacing } from '@/theme';
 import { formatMonth, joinDetails } from '../services/formatting';
 import { computeTotals } from '../services/totals';
 import type { WorkEntry } from '../services/workEntry';
-import { SpreadRow } from './SpreadRow';
 
 interface UnpaidMonthSectionProps {
   month: string;

@@ -9,6 +9,7 @@ import {
   EmptyState,
   LoadingState,
   SectionHeading,
+  SpreadRow,
   Stat,
 } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
@@ -17,7 +18,6 @@ import { formatWon } from '@/lib/money';
 import { IncomeChart } from '../components/IncomeChart';
 import { MonthTotalsRows } from '../components/MonthTotalsRows';
 import { SiteTotals } from '../components/SiteTotals';
-import { SpreadRow } from '../components/SpreadRow';
 import { UnreadableMonthsNotice } from '../components/UnreadableMonthsNotice';
 import { useMonths } from '../hooks/useMonths';
 import { useSelectedMonth } from '../hooks/useSelectedMonth';

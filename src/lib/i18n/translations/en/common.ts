@@ -26,6 +26,7 @@ export const common = {
     more: 'More',
     moreWithUnread: 'More, %{count} unread',
   },
+  industry: 'Industry',
   industries: {
     construction: 'Construction',
     logistics: 'Logistics',

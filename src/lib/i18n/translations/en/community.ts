@@ -55,7 +55,6 @@ export const community = {
     sitePlaceholder: 'Company and branch or area',
     privateSiteHint: "From your work log. It isn't sent until you edit it or post.",
     reviewCount: { one: '%{count} review', other: '%{count} reviews' },
-    industry: 'Industry',
     rating: 'Rating',
     postTitle: 'Title',
     body: 'Body',

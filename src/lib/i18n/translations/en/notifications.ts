@@ -94,7 +94,6 @@ export const notifications = {
   publish: {
     title: 'New notice',
     site: 'Site',
-    industry: 'Industry',
     validDate: 'Valid until',
     validDateHint: 'It runs to the end of this day, Korea time.',
     offline: 'Publishing needs a connection.',

@@ -28,6 +28,7 @@ export const common: typeof english = {
     more: '더보기',
     moreWithUnread: '더보기, 안 읽은 알림 %{count}개',
   },
+  industry: '업종',
   industries: {
     construction: '건설',
     logistics: '물류',

@@ -58,7 +58,6 @@ export const community: typeof english = {
     privateSiteHint:
       '근무 기록에서 가져왔어요. 이름을 고치거나 글을 올리기 전에는 어디에도 보내지 않아요.',
     reviewCount: { one: '후기 %{count}개', other: '후기 %{count}개' },
-    industry: '업종',
     rating: '별점',
     postTitle: '제목',
     body: '내용',

@@ -94,7 +94,6 @@ export const notifications: typeof english = {
   publish: {
     title: '새 공지',
     site: '현장',
-    industry: '업종',
     validDate: '마감일',
     validDateHint: '이날 밤 12시에 공지가 끝나요.',
     offline: '공지를 올리려면 인터넷 연결이 필요해요.',

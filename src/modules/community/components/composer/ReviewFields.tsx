@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { type Control, Controller } from 'react-hook-form';
 
-import { ChipGroup, Field, StarRatingInput } from '@/components/ui';
+import { IndustryField } from '@/components/IndustryField';
+import { StarRatingInput } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
-import { INDUSTRIES } from '@/lib/industries';
 
 import type { PostFormValues } from '../../services/postForm';
 
@@ -17,17 +17,11 @@ export function ReviewFields({ control }: { control: Control<PostFormValues> }):
         control={control}
         name="industry"
         render={({ field, fieldState }) => (
-          <Field label={t('community.composer.industry')} error={fieldState.error?.message}>
-            <ChipGroup
-              label={t('community.composer.industry')}
-              options={INDUSTRIES.map((value) => ({
-                value,
-                label: t(`common.industries.${value}`),
-              }))}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
+          <IndustryField
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
         )}
       />
       <Controller
