@@ -66,7 +66,11 @@ export async function createInspector(page, language, texts) {
     await page.addScriptTag({ path: path.join(__dirname, 'page-scripts', fileName) });
   }
   const ruleContext = await page.evaluateHandle(
-    ([messages, insets]) => ({ messages: new Set(messages), insets }),
+    ([messages, insets]) => ({
+      messages: new Set(messages),
+      words: new Set(messages.join(' ').split(/\W+/)),
+      insets,
+    }),
     [listMessages(texts), SAFE_AREA_INSETS],
   );
   const navigationRef = await page.evaluateHandle(

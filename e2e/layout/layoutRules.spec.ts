@@ -2,7 +2,6 @@ import path from 'node:path';
 
 import { expect, test } from '@playwright/test';
 
-const RULE_CONTEXT = { insets: { top: 24, bottom: 24 } };
 const TARGET_STYLE = 'width: 44px; height: 44px';
 
 async function findViolations(page, html) {
@@ -10,7 +9,9 @@ async function findViolations(page, html) {
   for (const fileName of ['appInternals.js', 'layoutRules.js']) {
     await page.addScriptTag({ path: path.join(__dirname, 'page-scripts', fileName) });
   }
-  return page.evaluate((context) => window.findLayoutViolations(context), RULE_CONTEXT);
+  return page.evaluate(() =>
+    window.findLayoutViolations({ words: new Set(['Workwear']), insets: { top: 24, bottom: 24 } }),
+  );
 }
 
 const createText = (style, text = 'Pay') => `<div dir="auto" style="${style}">${text}</div>`;
@@ -22,6 +23,10 @@ const HTML_BY_VIOLATION = {
   'outside the safe area: "Pay"': createText('position: fixed; top: 0'),
   'truncated text: "Pay"': createText('width: 8px; overflow: hidden'),
   'word split across lines: "120,000"': createText('width: 40px; word-break: break-all', '120,000'),
+  'word split across lines: "Workwear"': createText(
+    'width: 40px; word-break: break-all',
+    'Workwear',
+  ),
   'unreadably small text: "Pay"': createText('font-size: 8px'),
   'untranslated text: "%{count} days"': createText('', '%{count} days'),
   'no accessible name: ""': createButton(TARGET_STYLE, ''),
