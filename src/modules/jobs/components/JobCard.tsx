@@ -2,7 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Badge, Card } from '@/components/ui';
+import { AppText, Badge, Card, SpreadRow } from '@/components/ui';
 import type { Job } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { formatKoreaTime } from '@/lib/korea-time';
@@ -29,7 +29,7 @@ export const JobCard = memo(function JobCard({ job, onPress }: JobCardProps): Re
           {job.company}
         </AppText>
       </View>
-      <View>
+      <SpreadRow>
         <AppText weight="bold" color={job.payMinWon === null ? 'textSecondary' : 'primary'}>
           {formatJobPay(job, translator)}
         </AppText>
@@ -39,26 +39,19 @@ export const JobCard = memo(function JobCard({ job, onPress }: JobCardProps): Re
             {formatJobLocation(job, translator)}
           </AppText>
         </View>
-      </View>
-      <View style={styles.footer}>
+      </SpreadRow>
+      <SpreadRow>
         <Badge label={t(`common.industries.${job.industry}`)} />
         <AppText variant="caption" color="textSecondary">
           {t(`jobs.providers.${job.provider}`)} ·{' '}
           {formatKoreaTime(job.postedAt, 'monthDay', language)}
         </AppText>
-      </View>
+      </SpreadRow>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  location: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  locationText: { flex: 1 },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
+  location: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  locationText: { flexShrink: 1 },
 });

@@ -28,7 +28,7 @@ export function JobFilterBar(): ReactNode {
       </View>
       <ChipGroup
         scrollable
-        label={t('jobs.filters.industry')}
+        label={t('common.industry')}
         options={[
           { value: null, label: t('jobs.filters.allIndustries') },
           ...INDUSTRIES.map((value) => ({ value, label: t(`common.industries.${value}`) })),

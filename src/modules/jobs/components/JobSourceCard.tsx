@@ -1,12 +1,19 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText, Badge, Card, Divider, KeyValueRow, Notice, Stat } from '@/components/ui';
+import {
+  AppText,
+  Badge,
+  Card,
+  Divider,
+  KeyValueRow,
+  Notice,
+  SpreadRow,
+  Stat,
+} from '@/components/ui';
 import type { JobSourceRun, JobSourceStatus } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { formatKoreaTime } from '@/lib/korea-time';
 import { formatInteger } from '@/lib/money';
-import { spacing } from '@/theme';
 
 const STATUS_TONES = {
   disabled: 'neutral',
@@ -31,12 +38,12 @@ export function JobSourceCard({ source }: JobSourceCardProps): ReactNode {
 
   return (
     <Card testID={`job-source-${source.provider}`}>
-      <View style={styles.row}>
+      <SpreadRow>
         <AppText role="heading" variant="heading">
           {t(`jobs.providers.${source.provider}`)}
         </AppText>
         <Badge tone={STATUS_TONES[statusName]} label={t(`jobs.sources.statuses.${statusName}`)} />
-      </View>
+      </SpreadRow>
       {!source.isEnabled && (
         <AppText variant="bodySmall" color="textSecondary">
           {t('jobs.sources.disabledHint')}
@@ -69,21 +76,11 @@ function RunSummary({ run }: { run: JobSourceRun }): ReactNode {
         </>
       )}
       <Divider />
-      <View style={styles.row}>
+      <SpreadRow>
         <Stat label={t('jobs.sources.stored')} value={formatInteger(run.storedCount)} />
         <Stat label={t('jobs.sources.dropped')} value={formatInteger(run.droppedCount)} />
         <Stat label={t('jobs.sources.malformed')} value={formatInteger(run.malformedCount)} />
-      </View>
+      </SpreadRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-});

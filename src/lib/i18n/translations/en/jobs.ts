@@ -11,7 +11,6 @@ export const jobs = {
   },
   filters: {
     keyword: 'Search company or job title',
-    industry: 'Industry',
     allIndustries: 'All',
     region: 'Region',
     regionValue: 'Region: %{region}',

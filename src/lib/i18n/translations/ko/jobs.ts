@@ -13,7 +13,6 @@ export const jobs: typeof english = {
   },
   filters: {
     keyword: '회사 이름이나 하는 일로 검색',
-    industry: '업종',
     allIndustries: '전체',
     region: '지역',
     regionValue: '지역: %{region}',
