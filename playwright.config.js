@@ -23,6 +23,11 @@ module.exports = defineConfig({
   expect: { timeout: 15_000 },
   // A login revokes the earlier sessions of a test login, so tests cannot run in parallel.
   workers: 1,
+  // The layout sweep runs first, before the other tests add content with random names.
+  projects: [
+    { name: 'layout', testMatch: 'layout/*.spec.ts' },
+    { name: 'flows', testIgnore: 'layout/**' },
+  ],
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
