@@ -56,7 +56,7 @@ test('a review with a photo is read by a second member and by a visitor', async 
   }
 });
 
-test('a swipe in the photo viewer moves to the next photo', async ({ openApp, server }) => {
+async function openPhotoViewer(openApp, server) {
   const page = await openApp({ account: await server.registerMember() });
   await page.getByRole('button', { name: 'Write a post' }).click();
   await page.getByLabel('Board').selectOption({ label: 'Free' });
@@ -65,6 +65,21 @@ test('a swipe in the photo viewer moves to the next photo', async ({ openApp, se
   await page.getByTestId('composer-submit').click();
   await page.getByRole('button', { name: 'Photo 1 of 2' }).click();
   await expectLoadedImage(page.getByTestId('photo-viewer'));
+  return page;
+}
+
+test('a double tap in the photo viewer zooms in', async ({ openApp, server }) => {
+  const page = await openPhotoViewer(openApp, server);
+  const photo = page.getByTestId('photo-viewer').locator('img').last();
+  const { width } = await photo.boundingBox();
+
+  await page.mouse.dblclick(180, 370);
+
+  await expect.poll(async () => (await photo.boundingBox()).width).toBeCloseTo(width * 2.5);
+});
+
+test('a swipe in the photo viewer moves to the next photo', async ({ openApp, server }) => {
+  const page = await openPhotoViewer(openApp, server);
 
   await page.mouse.move(300, 370);
   await page.mouse.down();
